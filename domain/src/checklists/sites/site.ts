@@ -1,0 +1,9 @@
+export interface Site {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  radiusM: number;
+  createdBy: string;
+  isArchived: boolean;
+}

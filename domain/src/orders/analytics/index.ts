@@ -1,0 +1,3 @@
+export interface SalesSummary {
+  id: string;
+}

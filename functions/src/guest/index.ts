@@ -1,0 +1,3 @@
+import type { GuestRoute } from '../http/routes';
+
+export const guestPageRoutes: GuestRoute[] = [];

@@ -1,0 +1,4 @@
+import type { kitchenCommands } from '@kezek/domain';
+import type { CommandHandlers } from '../../pipeline/context';
+
+export const kitchenHandlers: CommandHandlers<typeof kitchenCommands> = {};

@@ -1,0 +1,1 @@
+export { runCommand as runTaskCommand } from '../pipeline/runCommand';

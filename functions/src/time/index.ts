@@ -1,0 +1,4 @@
+import type { timeCommands } from '@kezek/domain';
+import type { CommandHandlers } from '../pipeline/context';
+
+export const timeHandlers: CommandHandlers<typeof timeCommands> = {};
