@@ -1,0 +1,3 @@
+import type { GeofenceService } from '../services/GeofenceService';
+
+export const geofenceService: GeofenceService = {};

@@ -1,0 +1,3 @@
+import type { MapService } from '../services/MapService';
+
+export const mapService: MapService = {};

@@ -1,0 +1,3 @@
+import type { PhotoService } from '../services/PhotoService';
+
+export const photoService: PhotoService = {};

@@ -1,0 +1,3 @@
+import type { PushGateway } from '../services/PushGateway';
+
+export const pushGateway = {} as PushGateway;

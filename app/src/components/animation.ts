@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated } from 'react-native';
+
+/** Springs `value` to `toValue`, or sets it at once if the user has asked for reduced motion. */
+export async function animateSpring(value: Animated.Value, toValue: number, delayMs = 0): Promise<void> {
+  if (await AccessibilityInfo.isReduceMotionEnabled()) value.setValue(toValue);
+  else Animated.spring(value, { toValue, delay: delayMs, speed: 22, bounciness: 3, useNativeDriver: true }).start();
+}
+
+/** An animated value that starts at `initialValue` and follows `target`. */
+export function useSpringValue(target: number, initialValue = target, delayMs = 0): Animated.Value {
+  const [value] = useState(() => new Animated.Value(initialValue));
+
+  useEffect(() => void animateSpring(value, target, delayMs), [value, target, delayMs]);
+
+  return value;
+}

@@ -1,0 +1,82 @@
+import type { MessageCatalog } from '@kezek/domain';
+
+export const callMessages = {
+  queueTab: { en: 'Queue', ru: 'Очередь', kk: 'Кезек', zh: '待接' },
+  table: { en: 'Table {{label}}', ru: 'Стол {{label}}', kk: 'Үстел {{label}}', zh: '{{label}} 号桌' },
+  guest: { en: 'Guest without a table', ru: 'Гость без стола', kk: 'Үстелсіз қонақ', zh: '未入座的客人' },
+  tableCalling: {
+    en: 'Table {{label}} is calling',
+    ru: 'Стол {{label}} зовёт',
+    kk: 'Үстел {{label}} шақыруда',
+    zh: '{{label}} 号桌呼叫',
+  },
+  guestCalling: { en: 'A guest is calling', ru: 'Гость зовёт', kk: 'Қонақ шақыруда', zh: '有客人呼叫' },
+  waitingFor: {
+    en: 'Waiting {{duration}}',
+    ru: 'Ждёт {{duration}}',
+    kk: '{{duration}} күтуде',
+    zh: '已等 {{duration}}',
+  },
+  waitingCount: {
+    en: { one: '{{count}} waiting', other: '{{count}} waiting' },
+    ru: { one: '{{count}} ждёт', few: '{{count}} ждут', many: '{{count}} ждут' },
+    kk: '{{count}} күтуде',
+    zh: '{{count}} 个待接',
+  },
+  assignedCount: { en: '{{count}} with you', ru: '{{count}} у вас', kk: 'Сізде {{count}}', zh: '您有 {{count}} 个' },
+  idle: { en: 'All quiet', ru: 'Всё тихо', kk: 'Тыныш', zh: '暂无呼叫' },
+  calledAt: { en: 'Called at {{time}}', ru: 'Вызов в {{time}}', kk: 'Шақыру: {{time}}', zh: '{{time}} 呼叫' },
+  ownTable: { en: 'Your table', ru: 'Ваш стол', kk: 'Сіздің үстел', zh: '您负责的桌' },
+  colleagueTable: { en: 'Waiter: {{name}}', ru: 'Официант: {{name}}', kk: 'Даяшы: {{name}}', zh: '服务员：{{name}}' },
+  takenBy: { en: 'Taken by {{name}}', ru: 'Принят: {{name}}', kk: 'Алған: {{name}}', zh: '{{name}} 已接手' },
+  taken: {
+    en: '{{caller}}: the call is yours',
+    ru: '{{caller}}: вызов ваш',
+    kk: '{{caller}}: шақыру сізде',
+    zh: '{{caller}}：已由您接手',
+  },
+  finished: {
+    en: '{{caller}}: call closed',
+    ru: '{{caller}}: вызов закрыт',
+    kk: '{{caller}}: шақыру жабылды',
+    zh: '{{caller}}：呼叫已处理',
+  },
+  returnToQueue: { en: 'Return to the queue', ru: 'Вернуть в очередь', kk: 'Кезекке қайтару', zh: '退回待接列表' },
+  emptyQueueTitle: { en: 'No open calls', ru: 'Открытых вызовов нет', kk: 'Ашық шақыру жоқ', zh: '没有待处理的呼叫' },
+  emptyQueueText: {
+    en: 'When a guest presses the call button, the call appears here.',
+    ru: 'Когда гость нажмёт кнопку вызова, он появится здесь.',
+    kk: 'Қонақ шақыру түймесін басқанда, ол осында шығады.',
+    zh: '客人按下呼叫按钮后会显示在这里。',
+  },
+  emptyOwnTitle: { en: 'You have no calls', ru: 'У вас нет вызовов', kk: 'Сізде шақыру жоқ', zh: '您没有呼叫' },
+  emptyOwnText: {
+    en: 'Calls that you take from the queue stay here until they are done.',
+    ru: 'Принятые вами вызовы будут здесь, пока вы их не закроете.',
+    kk: 'Кезектен алған шақыруларыңыз жабылғанша осында тұрады.',
+    zh: '您接手的呼叫会保留在这里，直到处理完成。',
+  },
+  notifications: {
+    createdLabel: { en: 'Guest call', ru: 'Вызов гостя', kk: 'Қонақ шақыруы', zh: '客人呼叫' },
+    createdBody: {
+      en: 'A guest asks for a waiter',
+      ru: 'Гость просит официанта',
+      kk: 'Қонақ даяшыны шақырып жатыр',
+      zh: '客人需要服务员',
+    },
+    returnedLabel: { en: 'Returned call', ru: 'Возврат вызова', kk: 'Қайтарылған шақыру', zh: '退回的呼叫' },
+    returnedBody: {
+      en: '{{name}} returned it to the queue',
+      ru: '{{name}}: вызов возвращён в очередь',
+      kk: '{{name}} кезекке қайтарды',
+      zh: '{{name}} 已将其退回',
+    },
+    handedOverLabel: { en: 'Handed-over call', ru: 'Переданный вызов', kk: 'Тапсырылған шақыру', zh: '转交的呼叫' },
+    handedOverBody: {
+      en: '{{name}} handed it over to you',
+      ru: '{{name}} передаёт вызов вам',
+      kk: '{{name}} сізге тапсырды',
+      zh: '{{name}} 已转交给您',
+    },
+  },
+} satisfies MessageCatalog;

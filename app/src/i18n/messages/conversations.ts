@@ -1,0 +1,3 @@
+import type { MessageCatalog } from '@kezek/domain';
+
+export const conversationMessages = {} satisfies MessageCatalog;

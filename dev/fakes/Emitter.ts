@@ -1,0 +1,16 @@
+export class Emitter<Event> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
+  subscribe(listener: (event: Event) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  emit(event: Event): void {
+    [...this.listeners].forEach((listener) => listener(event));
+  }
+}
