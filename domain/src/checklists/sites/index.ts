@@ -1,11 +1,8 @@
 import type { CommandContracts } from '../../core';
 
+export * from './checklist';
+export * from './checklistTemplate';
+export * from './mapBounds';
 export * from './site';
 export const siteCommands = {} satisfies CommandContracts;
 export type SiteErrorCode = never;
-export interface Checklist {
-  id: string;
-}
-export interface ChecklistTemplate {
-  id: string;
-}
