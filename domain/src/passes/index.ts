@@ -1,8 +1,5 @@
 import type { CommandContracts } from '../core';
 
+export * from './visitPass';
 export const passCommands = {} satisfies CommandContracts;
 export type PassErrorCode = never;
-export type PassNotificationParams = object;
-export interface VisitPass {
-  id: string;
-}

@@ -1,0 +1,56 @@
+import { HOUR_MS, type BusinessDaySettings } from '../core';
+import { getWorkDate, type Shift } from './shift';
+
+const MAX_OPEN_ARRIVAL_MS = 16 * HOUR_MS;
+const MAX_OPEN_AFTER_PLANNED_END_MS = 4 * HOUR_MS;
+
+export const TIME_MARK_KINDS = ['arrival', 'departure'] as const;
+export type TimeMarkKind = (typeof TIME_MARK_KINDS)[number];
+
+export interface TimeMarkCorrection {
+  /** The mark's time before this correction; null where the manager added the mark. */
+  previousAt: number | null;
+  reason: string;
+  managerId: string;
+  managerName: string;
+  correctedAt: number;
+}
+
+export interface TimeMark {
+  id: string;
+  employeeId: string;
+  kind: TimeMarkKind;
+  /** A `manual` mark was added by a manager. */
+  method: 'location' | 'qr' | 'manual';
+  at: number;
+  /** The date that the mark counts toward. A departure has its arrival's. */
+  date: string;
+  /** The name of the site or check-in point when the mark was made. */
+  locationName: string | null;
+  pointId: string | null;
+  lat: number | null;
+  lng: number | null;
+  /** For an arrival with no departure, the instant from which it is incomplete. Otherwise null. */
+  incompleteAt: number | null;
+  /** Oldest first. */
+  corrections: TimeMarkCorrection[];
+}
+
+export function isOpenArrival({ incompleteAt }: TimeMark, nowMs: number): boolean {
+  return incompleteAt !== null && nowMs < incompleteAt;
+}
+
+export function isIncompleteArrival({ incompleteAt }: TimeMark, nowMs: number): boolean {
+  return incompleteAt !== null && incompleteAt <= nowMs;
+}
+
+/** The `date` and `incompleteAt` of an arrival at the instant `at`, given the employee's adjacent shifts. */
+export function getArrivalTiming(
+  at: number,
+  shifts: readonly Shift[],
+  settings: BusinessDaySettings,
+): { date: string; incompleteAt: number } {
+  const date = getWorkDate(at, shifts, settings);
+  const plannedEnd = shifts.find((shift) => shift.date === date)?.plannedEnd ?? at;
+  return { date, incompleteAt: Math.max(at + MAX_OPEN_ARRIVAL_MS, plannedEnd + MAX_OPEN_AFTER_PLANNED_END_MS) };
+}
