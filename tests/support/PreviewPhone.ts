@@ -29,8 +29,10 @@ export class PreviewPhone {
     await this.pressControl(this.t('auth.signIn'));
   }
 
-  async signIn(employee: { phone: string; pin: string }) {
+  /** Alert banners come at times that a script does not control and cover the header, so they are hidden by default. */
+  async signIn(employee: { phone: string; pin: string }, { hasAlertBanners = false } = {}) {
     await this.submitSignIn(employee);
+    if (!hasAlertBanners) await this.page.addStyleTag({ content: '[data-testid=alert-banner] { display: none; }' });
     await expect(this.page.getByText(this.t('auth.help'))).toBeHidden();
   }
 

@@ -4,25 +4,28 @@ import { doc, updateDoc } from 'firebase/firestore';
 import { useCallback, useEffect } from 'react';
 import { useServices } from '../services/Services';
 import { useIsForeground, useIsOnline } from './connectivity/ConnectivityProvider';
+import type { QueryDescriptor } from './queries/liveTarget';
 import { useLiveQuery, type LiveQuery } from './queries/useLiveQuery';
 import { useSession } from './session/sessionContexts';
 
 /** Badges show "99+" from here on. */
 const UNREAD_QUERY_LIMIT = 100;
 
-/** Newest first. */
-export function useUnreadNotifications(): LiveQuery<StaffNotification[]> {
-  const { employee } = useSession();
-
-  return useLiveQuery({
+export function getUnreadDescriptor(employeeId: string, limit: number): QueryDescriptor<'notifications'> {
+  return {
     collection: 'notifications',
     where: [
-      ['employeeId', '==', employee.id],
+      ['employeeId', '==', employeeId],
       ['read', '==', false],
     ],
     orderBy: ['at', 'desc'],
-    limit: UNREAD_QUERY_LIMIT,
-  });
+    limit,
+  };
+}
+
+/** Newest first. */
+export function useUnreadNotifications(): LiveQuery<StaffNotification[]> {
+  return useLiveQuery(getUnreadDescriptor(useSession().employee.id, UNREAD_QUERY_LIMIT));
 }
 
 export function useMarkNotificationsRead(): (notificationIds: string[]) => Promise<unknown> {

@@ -1,4 +1,4 @@
-import type { ModuleName } from '@kezek/domain';
+import type { ModuleName, StaffNotification } from '@kezek/domain';
 import type { DevicePermission } from './DevicePermission';
 
 export interface PushMessage {
@@ -8,8 +8,8 @@ export interface PushMessage {
   body: string;
   /** A tap opens this module. */
   module: ModuleName;
-  /** If set, a tap opens the record of this stored notification instead. */
-  notificationId?: string;
+  /** If set, a tap opens this notification's record instead. */
+  notification?: StaffNotification;
 }
 
 export interface PushGateway extends DevicePermission {

@@ -31,7 +31,10 @@ export function getQueryKey(target: LiveTarget | null): QueryKey {
   return [LIVE_QUERY_KEY_PREFIX, target];
 }
 
-export function buildFirestoreQuery(businessRef: DocumentReference, descriptor: QueryDescriptor): Query {
+export function buildFirestoreQuery<Name extends CollectionName>(
+  businessRef: DocumentReference,
+  descriptor: QueryDescriptor<Name>,
+): Query {
   return query(
     collection(businessRef, descriptor.collection),
     ...(descriptor.where ?? []).map((filter) => where(...filter)),

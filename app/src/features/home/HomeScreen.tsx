@@ -34,6 +34,7 @@ export function HomeScreen(): ReactNode {
           <EmptyState icon={CategoryIcon} title={t('home.noModulesTitle')} text={t('home.noModulesText')} />
         ) : (
           <>
+            <NotificationPrompt />
             <Reveal>
               <ActionItemList />
             </Reveal>
@@ -43,7 +44,6 @@ export function HomeScreen(): ReactNode {
               </Reveal>
             )}
             <ModuleGrid modules={modules} />
-            <NotificationPrompt />
           </>
         )}
       </ScrollContent>
