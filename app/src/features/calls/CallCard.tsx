@@ -11,8 +11,8 @@ import { ListRow } from '../../components/ListRow';
 import { useSession } from '../../data/session/sessionContexts';
 import { useFormatters } from '../../data/useFormatters';
 import { useStaffName } from '../../data/useStaffProfiles';
-import { CallActionButton } from './CallActionButton';
-import { formatCaller } from './callText';
+import { CallActionButton } from '../../common/calls/CallActionButton';
+import { formatCaller } from '../../common/calls/callText';
 
 interface CallCardProps {
   call: Call;

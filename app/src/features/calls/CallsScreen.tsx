@@ -16,7 +16,7 @@ import { useSession } from '../../data/session/sessionContexts';
 import { useOpenCalls } from '../../data/useOpenCalls';
 import { useMarkReadWhileFocused } from '../../data/useUnreadNotifications';
 import { CallCard } from './CallCard';
-import { formatCaller } from './callText';
+import { formatCaller } from '../../common/calls/callText';
 import { useCallCaption } from './useCallCaption';
 
 type CallsTab = 'assigned' | 'queue';

@@ -1,7 +1,7 @@
 import type { CallNotificationParams } from '@kezek/domain';
 import type { NotificationPresenters } from '../../common/NotificationPresenter';
 import { BellIcon, SwapIcon } from '../../components/icons';
-import { formatCallTitle } from './callText';
+import { formatCallTitle } from '../../common/calls/callText';
 
 export const callNotificationPresenters: NotificationPresenters<CallNotificationParams> = {
   'calls.created': {

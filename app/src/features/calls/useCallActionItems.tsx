@@ -6,8 +6,8 @@ import { useSession } from '../../data/session/sessionContexts';
 import { useFormatters } from '../../data/useFormatters';
 import { useNow } from '../../data/useNow';
 import { useOpenCalls } from '../../data/useOpenCalls';
-import { CallActionButton } from './CallActionButton';
-import { formatCallTitle } from './callText';
+import { CallActionButton } from '../../common/calls/CallActionButton';
+import { formatCallTitle } from '../../common/calls/callText';
 import { useUnansweredCalls } from './useUnansweredCalls';
 
 /** A taken call keeps its row, so that Done appears where Take was. */

@@ -2,7 +2,7 @@ import type { Call } from '@kezek/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { CommandButton } from '../../common/CommandButton';
+import { CommandButton } from '../CommandButton';
 import { showToast } from '../../services/showToast';
 import { formatCaller } from './callText';
 
