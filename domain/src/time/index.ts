@@ -1,9 +1,7 @@
-import type { CommandContracts } from '../core';
-
+export * from './attendance';
 export * from './checkPoint';
+export * from './markSequence';
 export * from './shift';
+export * from './timeCommands';
 export * from './timeMark';
 export * from './workDays';
-export const timeCommands = {} satisfies CommandContracts;
-export type TimeErrorCode = never;
-export type TimeNotificationParams = object;

@@ -1,7 +1,6 @@
-import { addDays, getBusinessDate, HOUR_MS, MINUTE_MS, type BusinessDaySettings, type DateRange } from '../core';
+import { addDays, getBusinessDate, HOUR_MS, type BusinessDaySettings, type DateRange } from '../core';
 
 const EARLY_ARRIVAL_WINDOW_MS = 2 * HOUR_MS;
-const DEPARTURE_REMINDER_DELAY_MS = 10 * MINUTE_MS;
 
 export interface Shift {
   /** From `getShiftId`. */
@@ -34,8 +33,4 @@ export function getWorkDate(instant: number, shifts: readonly Shift[], settings:
     .filter((shift) => shift.plannedStart - EARLY_ARRIVAL_WINDOW_MS <= instant && instant < shift.plannedEnd)
     .map((shift) => shift.date);
   return shiftDates.sort().at(-1) ?? getBusinessDate(instant, settings);
-}
-
-export function getDepartureReminderInstant(shift: Shift): number {
-  return shift.plannedEnd + DEPARTURE_REMINDER_DELAY_MS;
 }

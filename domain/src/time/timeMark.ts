@@ -36,6 +36,8 @@ export interface TimeMark {
   corrections: TimeMarkCorrection[];
 }
 
+export type MarkInstant = Pick<TimeMark, 'kind' | 'at'>;
+
 export function isOpenArrival({ incompleteAt }: TimeMark, nowMs: number): boolean {
   return incompleteAt !== null && nowMs < incompleteAt;
 }
@@ -44,13 +46,16 @@ export function isIncompleteArrival({ incompleteAt }: TimeMark, nowMs: number): 
   return incompleteAt !== null && incompleteAt <= nowMs;
 }
 
-/** The `date` and `incompleteAt` of an arrival at the instant `at`, given the employee's adjacent shifts. */
+/** The derived fields of an arrival at the instant `at`. `nextMark` is the employee's following mark, if any. */
 export function getArrivalTiming(
   at: number,
   shifts: readonly Shift[],
   settings: BusinessDaySettings,
-): { date: string; incompleteAt: number } {
+  nextMark?: TimeMark,
+): Pick<TimeMark, 'date' | 'incompleteAt'> {
   const date = getWorkDate(at, shifts, settings);
+  if (nextMark) return { date, incompleteAt: nextMark.kind === 'departure' ? null : at };
+
   const plannedEnd = shifts.find((shift) => shift.date === date)?.plannedEnd ?? at;
   return { date, incompleteAt: Math.max(at + MAX_OPEN_ARRIVAL_MS, plannedEnd + MAX_OPEN_AFTER_PLANNED_END_MS) };
 }

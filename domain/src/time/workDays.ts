@@ -1,8 +1,6 @@
 import { MINUTE_MS } from '../core';
 import { getShiftId, type Shift } from './shift';
-import { isIncompleteArrival, isOpenArrival, type TimeMark } from './timeMark';
-
-type MarkInstant = Pick<TimeMark, 'kind' | 'at'>;
+import { isIncompleteArrival, isOpenArrival, type MarkInstant, type TimeMark } from './timeMark';
 
 export interface WorkTotals {
   workedMinutes: number;

@@ -1,9 +1,14 @@
-import type { ActionItem } from '../../common/ActionItem';
+import { PointScannerScreen } from './PointScannerScreen';
+import { TeamTimeScreen } from './TeamTimeScreen';
+import { WorkDayScreen } from './WorkDayScreen';
 
-export const timeScreens = { TeamTime: (): null => null };
-export const useTimeCaption = (): string | undefined => undefined;
-export const useTimeActionItems = (): ActionItem[] => [];
-export const timeNotificationPresenters = {};
-export const TimeScreen = (): null => null;
-export const ShiftCard = (): null => null;
-export const useShiftEffects = (): void => undefined;
+export { ShiftCard } from './ShiftCard';
+export { TimeMarkRow } from './TimeMarkRow';
+export { timeNotificationPresenters } from './timeNotificationPresenters';
+export { TimeScreen } from './TimeScreen';
+export { getTimeMarkSearchText } from './timeText';
+export { useShiftEffects } from './useShiftEffects';
+export { useTimeActionItems } from './useTimeActionItems';
+export { useTimeCaption } from './useTimeCaption';
+
+export const timeScreens = { TeamTime: TeamTimeScreen, WorkDay: WorkDayScreen, PointScanner: PointScannerScreen };
