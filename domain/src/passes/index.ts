@@ -1,5 +1,3 @@
-import type { CommandContracts } from '../core';
-
+export * from './passCommands';
+export * from './passVerdict';
 export * from './visitPass';
-export const passCommands = {} satisfies CommandContracts;
-export type PassErrorCode = never;

@@ -29,7 +29,7 @@ export interface VisitPass {
 }
 
 export interface PassNotificationParams {
-  'passes.approvalRequested': { visitorName: string; validFrom: number };
-  'passes.visitExpected': { visitorName: string; validFrom: number };
+  'passes.approvalRequested': { code: string; visitorName: string; validFrom: number };
+  'passes.visitExpected': { code: string; visitorName: string; validFrom: number };
   'passes.messageReceived': { title: string; preview: string };
 }

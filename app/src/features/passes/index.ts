@@ -1,6 +1,17 @@
-import type { ActionItem } from '../../common/ActionItem';
+import { PassCheckScreen } from './PassCheckScreen';
+import { PassesScreen } from './PassesScreen';
+import { PassScannerScreen } from './PassScannerScreen';
+import { VisitConversationScreen } from './VisitConversationScreen';
+import { WalkInPassScreen } from './WalkInPassScreen';
 
-export const passScreens = { Passes: (): null => null };
-export const usePassCaption = (): string | undefined => undefined;
-export const usePassActionItems = (): ActionItem[] => [];
-export const passNotificationPresenters = {};
+export { passNotificationPresenters } from './passNotificationPresenters';
+export { usePassActionItems } from './usePassActionItems';
+export { usePassCaption } from './usePassCaption';
+
+export const passScreens = {
+  Passes: PassesScreen,
+  PassScanner: PassScannerScreen,
+  PassCheck: PassCheckScreen,
+  WalkInPass: WalkInPassScreen,
+  VisitConversation: VisitConversationScreen,
+};

@@ -1,5 +1,192 @@
 import type { MessageCatalog, PassErrorCode, Translation } from '@kezek/domain';
 
-export const passMessages = {} satisfies MessageCatalog;
+export const passMessages = {
+  insideCount: { en: '{{total}} inside', ru: 'Внутри: {{total}}', kk: 'Іште: {{total}}', zh: '{{total}} 人在内' },
+  expectedCount: { en: '{{total}} expected', ru: 'Ждём: {{total}}', kk: 'Келеді: {{total}}', zh: '{{total}} 人待到访' },
+  idle: { en: 'No visitors', ru: 'Никого нет', kk: 'Келуші жоқ', zh: '暂无访客' },
+  lists: {
+    pending: {
+      tab: { en: 'To approve', ru: 'Заявки', kk: 'Өтінім', zh: '待审批' },
+      emptyTitle: { en: 'Nothing to approve', ru: 'Заявок нет', kk: 'Өтінім жоқ', zh: '暂无待审批' },
+      emptyText: {
+        en: 'Visits that need your decision appear here.',
+        ru: 'Здесь появятся визиты, которые ждут вашего решения.',
+        kk: 'Шешіміңізді күтетін келулер осында шығады.',
+        zh: '需要您审批的来访会显示在这里。',
+      },
+    },
+    expected: {
+      tab: { en: 'Expected', ru: 'Сегодня', kk: 'Бүгін', zh: '今日到访' },
+      emptyTitle: {
+        en: 'Nobody is expected today',
+        ru: 'Сегодня никого не ждём',
+        kk: 'Бүгін ешкім күтілмейді',
+        zh: '今天没有待到访的访客',
+      },
+      emptyText: {
+        en: 'Visitors with an approved pass for today appear here.',
+        ru: 'Здесь появятся посетители с одобренным пропуском на сегодня.',
+        kk: 'Бүгінге рұқсаты бар келушілер осында шығады.',
+        zh: '持有今日有效通行证的访客会显示在这里。',
+      },
+    },
+    inside: {
+      tab: { en: 'Inside', ru: 'Внутри', kk: 'Іште', zh: '在内' },
+      emptyTitle: {
+        en: 'No visitors inside',
+        ru: 'Внутри нет посетителей',
+        kk: 'Іште келуші жоқ',
+        zh: '目前没有访客在内',
+      },
+      emptyText: {
+        en: 'A visitor is listed here from entry until exit.',
+        ru: 'Посетитель остаётся в этом списке от входа до выхода.',
+        kk: 'Келуші кіргеннен шыққанға дейін осы тізімде тұрады.',
+        zh: '访客从进入到离开都会显示在这里。',
+      },
+    },
+  },
+  scan: { en: 'Scan a pass', ru: 'Сканировать пропуск', kk: 'Рұқсатты сканерлеу', zh: '扫描通行证' },
+  scanNext: { en: 'Scan next pass', ru: 'Следующий пропуск', kk: 'Келесі рұқсат', zh: '扫描下一张' },
+  scannerHint: {
+    en: 'Ask the visitor for their code',
+    ru: 'Попросите посетителя показать код',
+    kk: 'Келушіден кодын сұраңыз',
+    zh: '请访客出示通行码',
+  },
+  checkTitle: { en: 'Pass check', ru: 'Проверка', kk: 'Тексеру', zh: '通行证核验' },
+  checkCode: { en: 'Check code', ru: 'Проверить код', kk: 'Кодты тексеру', zh: '核验' },
+  code: { en: 'Code {{code}}', ru: 'Код {{code}}', kk: 'Код {{code}}', zh: '通行码 {{code}}' },
+  checking: { en: 'Checking…', ru: 'Проверяем…', kk: 'Тексерілуде…', zh: '正在核验…' },
+  notChecked: { en: 'Not checked', ru: 'Не проверен', kk: 'Тексерілмеді', zh: '未能核验' },
+  valid: { en: 'Valid', ru: 'Действителен', kk: 'Жарамды', zh: '有效' },
+  refused: { en: 'Refused', ru: 'Отказ', kk: 'Рұқсат жоқ', zh: '禁止通行' },
+  reasons: {
+    unknown_code: { en: 'Unknown code', ru: 'Неизвестный код', kk: 'Белгісіз код', zh: '未知通行码' },
+    refused: { en: 'Visit refused', ru: 'Визит отклонён', kk: 'Келу қабылданбады', zh: '来访已被拒绝' },
+    awaiting_approval: { en: 'Awaiting approval', ru: 'Ждёт одобрения', kk: 'Мақұлдауды күтуде', zh: '等待审批' },
+    not_yet_valid: { en: 'Not valid yet', ru: 'Ещё не действует', kk: 'Әлі күшіне енбеген', zh: '尚未生效' },
+    expired: { en: 'Expired', ru: 'Срок истёк', kk: 'Мерзімі өткен', zh: '已过期' },
+  },
+  details: {
+    unknown_code: {
+      en: 'This business has no pass with that code',
+      ru: 'У вашего заведения нет пропуска с таким кодом',
+      kk: 'Мекемеңізде мұндай кодпен рұқсат жоқ',
+      zh: '本店没有此通行码对应的通行证',
+    },
+    awaiting_approval: {
+      en: 'Approve the visit to let them in',
+      ru: 'Одобрите визит, чтобы пропустить',
+      kk: 'Кіргізу үшін келуді мақұлдаңыз',
+      zh: '批准后方可进入',
+    },
+    not_yet_valid: {
+      en: 'Valid from {{time}}',
+      ru: 'Действует с {{time}}',
+      kk: '{{time}} бастап жарамды',
+      zh: '{{time}} 起生效',
+    },
+    expired: {
+      en: 'Was valid until {{time}}',
+      ru: 'Действовал до {{time}}',
+      kk: '{{time}} дейін жарамды болды',
+      zh: '有效期至 {{time}}',
+    },
+    valid: { en: 'Until {{time}}', ru: 'До {{time}}', kk: '{{time}} дейін', zh: '有效期至 {{time}}' },
+  },
+  hostName: { en: 'Visiting', ru: 'К кому', kk: 'Кімге', zh: '被访人' },
+  validity: { en: 'Valid for', ru: 'Срок', kk: 'Мерзімі', zh: '有效期' },
+  lastVisit: { en: 'Last visit', ru: 'Последний визит', kk: 'Соңғы келуі', zh: '上次到访' },
+  enteredAt: { en: 'Entered', ru: 'Вход', kk: 'Кірді', zh: '进入时间' },
+  approvedBy: { en: 'Approved by', ru: 'Кто одобрил', kk: 'Мақұлдаған', zh: '批准人' },
+  refusedBy: { en: 'Refused by', ru: 'Кто отклонил', kk: 'Бас тартқан', zh: '拒绝人' },
+  insideSince: {
+    en: 'Inside since {{time}}',
+    ru: 'Внутри с {{time}}',
+    kk: '{{time}} бастап іште',
+    zh: '{{time}} 起在内',
+  },
+  visitTimes: {
+    en: 'In {{entry}} · out {{exit}}',
+    ru: 'Вход {{entry}} · выход {{exit}}',
+    kk: 'Кірді {{entry}} · шықты {{exit}}',
+    zh: '{{entry}} 进 · {{exit}} 出',
+  },
+  callVisitor: { en: 'Call the visitor', ru: 'Позвонить посетителю', kk: 'Келушіге қоңырау шалу', zh: '致电访客' },
+  approve: { en: 'Approve', ru: 'Одобрить', kk: 'Мақұлдау', zh: '批准' },
+  refuse: { en: 'Refuse', ru: 'Отклонить', kk: 'Қабылдамау', zh: '拒绝' },
+  revoke: { en: 'Revoke the pass', ru: 'Отозвать пропуск', kk: 'Рұқсатты жою', zh: '撤销通行证' },
+  recordEntry: { en: 'Record entry', ru: 'Отметить вход', kk: 'Кіруді белгілеу', zh: '登记进入' },
+  recordExit: { en: 'Record exit', ru: 'Отметить выход', kk: 'Шығуды белгілеу', zh: '登记离开' },
+  exitRecorded: {
+    en: 'Exit recorded: {{name}}',
+    ru: 'Выход отмечен: {{name}}',
+    kk: 'Шығуы белгіленді: {{name}}',
+    zh: '已登记离开：{{name}}',
+  },
+  refusal: {
+    hint: {
+      en: 'The pass stops working for good',
+      ru: 'Пропуск перестанет действовать навсегда',
+      kk: 'Рұқсат біржола жарамсыз болады',
+      zh: '通行证将永久失效',
+    },
+    reason: { en: 'Reason', ru: 'Причина', kk: 'Себебі', zh: '原因' },
+    notConfirmed: {
+      en: 'The host did not confirm',
+      ru: 'Визит не подтвердили',
+      kk: 'Келу расталмады',
+      zh: '被访人未确认',
+    },
+    noDocument: { en: 'No ID', ru: 'Нет документа', kk: 'Құжаты жоқ', zh: '未带证件' },
+    submit: { en: 'Refuse the visit', ru: 'Отклонить визит', kk: 'Келуді қабылдамау', zh: '拒绝来访' },
+  },
+  walkIn: {
+    title: { en: 'New visitor', ru: 'Новый посетитель', kk: 'Жаңа келуші', zh: '新访客' },
+    subtitle: {
+      en: 'For someone without a pass',
+      ru: 'Для тех, кто без пропуска',
+      kk: 'Рұқсаты жоқ адам үшін',
+      zh: '为没有通行证的访客登记',
+    },
+    name: { en: 'Visitor’s name', ru: 'Имя и фамилия', kk: 'Аты-жөні', zh: '访客姓名' },
+    validFor: { en: 'Valid for', ru: 'Срок пропуска', kk: 'Рұқсат мерзімі', zh: '有效时长' },
+    optional: { en: 'Optional', ru: 'Необязательно', kk: 'Міндетті емес', zh: '选填' },
+    purpose: { en: 'Purpose of the visit', ru: 'Цель визита', kk: 'Келу мақсаты', zh: '来访事由' },
+    phone: { en: 'Phone', ru: 'Телефон', kk: 'Телефон', zh: '电话' },
+    photo: { en: 'Photo', ru: 'Фото', kk: 'Фото', zh: '照片' },
+  },
+  notifications: {
+    approvalRequested: { en: 'Visit to approve', ru: 'Заявка на визит', kk: 'Келуге өтінім', zh: '来访待审批' },
+    visitExpected: { en: 'Visitor expected', ru: 'Ожидается посетитель', kk: 'Келуші күтілуде', zh: '有访客将到访' },
+    messageReceived: { en: 'Visitor’s message', ru: 'Сообщение посетителя', kk: 'Келушінің хабары', zh: '访客消息' },
+  },
+} satisfies MessageCatalog;
 
-export const passErrorMessages = {} satisfies Record<PassErrorCode, Translation>;
+export const passErrorMessages = {
+  visit_pass_invalid: {
+    en: 'This pass is not valid now',
+    ru: 'Сейчас этот пропуск не действует',
+    kk: 'Бұл рұқсат қазір жарамсыз',
+    zh: '此通行证当前无效',
+  },
+  visit_pass_expired: {
+    en: 'This pass has expired',
+    ru: 'Срок пропуска истёк',
+    kk: 'Рұқсаттың мерзімі өткен',
+    zh: '此通行证已过期',
+  },
+  visitor_inside: {
+    en: 'Inside since {{time}}',
+    ru: 'Внутри с {{time}}',
+    kk: '{{time}} бастап іште',
+    zh: '{{time}} 起在内',
+  },
+  visitor_not_inside: {
+    en: 'The exit is already recorded',
+    ru: 'Выход уже отмечен',
+    kk: 'Шығуы белгіленіп қойған',
+    zh: '已登记过离开',
+  },
+} satisfies Record<PassErrorCode, Translation>;

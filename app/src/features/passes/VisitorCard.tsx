@@ -1,0 +1,68 @@
+import type { VisitPass } from '@kezek/domain';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PhotoStrip } from '../../common/photos/PhotoStrip';
+import { useOpenContact } from '../../common/useOpenContact';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Divider } from '../../components/Divider';
+import { IconButton } from '../../components/IconButton';
+import { PhoneIcon } from '../../components/icons';
+import { layoutStyles } from '../../components/layoutStyles';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../data/useFormatters';
+import { formatValidity, formatVisit } from './passText';
+
+const AVATAR_SIZE = 60;
+const PHOTO_SIZE = 84;
+
+export function VisitorCard({ pass }: { pass: VisitPass }): ReactNode {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { callPhoneNumber } = useOpenContact();
+  const { visitorPhone } = pass;
+  const lastEntry = pass.entries.at(-1);
+  const details = [
+    { label: t('passes.hostName'), value: pass.hostName },
+    { label: t('passes.validity'), value: formatValidity(formatters, pass) },
+    { label: t('passes.lastVisit'), value: lastEntry?.out && formatVisit(t, formatters, lastEntry) },
+    { label: t('passes.enteredAt'), value: lastEntry?.out === null && formatters.formatDateTime(lastEntry.in) },
+    { label: t(pass.status === 'refused' ? 'passes.refusedBy' : 'passes.approvedBy'), value: pass.decidedByName },
+  ].filter(({ value }) => value);
+
+  return (
+    <Card>
+      <View style={layoutStyles.row}>
+        {pass.photoId ? (
+          <PhotoStrip photoIds={[pass.photoId]} size={PHOTO_SIZE} />
+        ) : (
+          <Avatar name={pass.visitorName} size={AVATAR_SIZE} />
+        )}
+        <View style={layoutStyles.fill}>
+          <Text variant="headingLarge">{pass.visitorName}</Text>
+          {pass.purpose !== null && (
+            <Text variant="caption" tone="neutral">
+              {pass.purpose}
+            </Text>
+          )}
+        </View>
+        {visitorPhone !== null && (
+          <IconButton
+            icon={PhoneIcon}
+            variant="success"
+            label={t('passes.callVisitor')}
+            onPress={() => callPhoneNumber(visitorPhone)}
+          />
+        )}
+      </View>
+      {details.map((detail) => (
+        <Fragment key={detail.label}>
+          <Divider />
+          <DetailRow {...detail} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
