@@ -3,6 +3,9 @@ import type { Icon } from 'iconsax-react-nativejs';
 import type { ComponentType } from 'react';
 import type { Tone } from '../theme/palettes';
 
+/** The space, in points, that is left around `bounds` for pins and their captions. */
+export const MAP_FIT_PADDING = { top: 24, right: 44, bottom: 32, left: 44 };
+
 export interface MapPin extends Coordinates {
   id: string;
   /** Read by screen readers. */

@@ -1,8 +1,8 @@
-import type { CommandContracts } from '../../core';
-
 export * from './checklist';
+export * from './checklistAssignment';
 export * from './checklistTemplate';
 export * from './mapBounds';
+export * from './selectReminderSites';
 export * from './site';
-export const siteCommands = {} satisfies CommandContracts;
-export type SiteErrorCode = never;
+export * from './siteCommands';
+export * from './siteProgress';

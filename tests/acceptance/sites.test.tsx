@@ -1,0 +1,241 @@
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { buildSite, createSitesFixture } from '../support/siteFixtures';
+import { launchApp } from '../support/TestPhone';
+
+// The phone starts 40 m from the centre of the hall.
+const SITES = [buildSite('Hall'), buildSite('Warehouse', 900)];
+
+async function openSiteMap(employee, configureFakes?) {
+  const phone = await launchApp(employee, configureFakes);
+  fireEvent.press(await phone.screen.findByRole('tab', { name: 'Time' }));
+  await phone.pressControl('Site map');
+  return phone;
+}
+
+describe('site map', () => {
+  test('opens on the site that the employee is in', async () => {
+    const { inspector } = await createSitesFixture(SITES);
+
+    const { screen } = await openSiteMap(inspector);
+
+    expect(await screen.findByText('Radius 100 m · 40 m from you')).toBeOnTheScreen();
+    expect(screen.getByText('You are here')).toBeOnTheScreen();
+  });
+
+  test("updates a pin when the site's checklist is sent", async () => {
+    const { inspector, sendRun } = await createSitesFixture(SITES);
+    const phone = await openSiteMap(inspector);
+    await phone.findControl('Warehouse: 0 of 1 sent');
+
+    await sendRun('warehouse');
+
+    await waitFor(() =>
+      expect(phone.fakes.map.viewProps.pins).toMatchObject([
+        { id: 'hall', text: '0/1', tone: 'accent' },
+        { id: 'warehouse', text: '1/1', tone: 'success' },
+      ]),
+    );
+  });
+
+  test('selects a site from the searched list', async () => {
+    const { inspector } = await createSitesFixture(SITES);
+    const phone = await openSiteMap(inspector);
+    await phone.pressControl('Search sites');
+
+    await phone.fillField('Search', ' WARE');
+    fireEvent.press(await phone.screen.findByRole('button', { name: /0 of 1 sent/ }));
+
+    expect(await phone.screen.findByText('Radius 100 m · 925 m from you')).toBeOnTheScreen();
+    expect(phone.screen.getByText('Outside')).toBeOnTheScreen();
+  });
+
+  test('offers no editing to a waiter', async () => {
+    const { business } = await createSitesFixture(SITES);
+    const phone = await openSiteMap(await business.addEmployee({ roles: ['waiter'] }));
+
+    await phone.findControl('Fill in checklist');
+
+    expect(phone.screen.queryAllByRole('button', { name: /Add a site|Edit site|Templates/ })).toEqual([]);
+  });
+
+  test("opens a site's checklist in a build with no Maps key", async () => {
+    const { inspector } = await createSitesFixture(SITES);
+    const phone = await openSiteMap(inspector, ({ map }) => (map.isAvailable = false));
+
+    await phone.pressControl(/Warehouse/);
+    await phone.pressControl('Fill in checklist');
+
+    expect(await phone.screen.findByText(/Lights are off/)).toBeOnTheScreen();
+    expect(phone.fakes.map.viewProps).toBeNull();
+  });
+});
+
+describe('site editor', () => {
+  test('adds a site at a tapped point, with a radius and a checklist', async () => {
+    const { business, inspector } = await createSitesFixture([]);
+    const phone = await openSiteMap(inspector);
+    await waitFor(() => expect(phone.fakes.map.viewProps).not.toBeNull());
+
+    phone.fakes.map.pressMap({ lat: 43.25, lng: 76.95 });
+    await phone.pressControl('Add a site here');
+    await phone.fillField('Name', 'Terrace');
+    fireEvent(phone.screen.getByLabelText('Radius'), 'valueChange', 250);
+    await phone.pressControl(/Assign checklists/);
+    await phone.pressControl('Closing the hall');
+    await phone.pressControl('Done');
+    await phone.pressControl('Save');
+
+    expect(await phone.findControl('Terrace: 0 of 1 sent')).toBeOnTheScreen();
+    expect(await business.listDocuments('sites')).toMatchObject([
+      { name: 'Terrace', lat: 43.25, lng: 76.95, radiusM: 250 },
+    ]);
+  });
+
+  test("adds a site at the phone's position where only Time is enabled", async () => {
+    const { inspector } = await createSitesFixture([], { enabledModules: ['time'] });
+    const phone = await openSiteMap(inspector, ({ location }) => (location.permissionStatus = 'requestable'));
+    await phone.pressControl('Add a site');
+    await phone.fillField('Name', 'Salon');
+
+    await phone.pressControl('Use my position');
+    await phone.pressControl('Continue');
+    await phone.pressControl('Save');
+
+    expect(await phone.screen.findByText('Radius 100 m · 0 m from you')).toBeOnTheScreen();
+  });
+
+  test('moves a site by dragging its pin, and keeps its checklists', async () => {
+    const { inspector } = await createSitesFixture(SITES);
+    const phone = await openSiteMap(inspector);
+    await phone.pressControl('Edit site');
+    await waitFor(() => expect(phone.fakes.map.viewProps.onPinDrag).toBeDefined());
+
+    phone.fakes.map.dragPin(buildSite('Hall', 300));
+    await phone.pressControl('Save');
+
+    expect(await phone.screen.findByText('Radius 100 m · 326 m from you')).toBeOnTheScreen();
+    expect(phone.screen.getByText('Closing the hall')).toBeOnTheScreen();
+  });
+
+  test('resizes the circle while the slider moves', async () => {
+    const { inspector } = await createSitesFixture(SITES);
+    const phone = await openSiteMap(inspector);
+    await phone.pressControl('Edit site');
+
+    fireEvent(await phone.screen.findByLabelText('Radius'), 'valueChange', 420);
+
+    await waitFor(() => expect(phone.fakes.map.viewProps.pins).toMatchObject([{ radiusM: 420 }]));
+  });
+
+  test('removes an archived site from the map', async () => {
+    const { inspector } = await createSitesFixture(SITES);
+    const phone = await openSiteMap(inspector);
+    await phone.pressControl('Edit site');
+
+    await phone.pressControl('Archive site');
+    await phone.screen.findByText('Archive “Hall”?');
+    await phone.pressControl('Archive site');
+
+    await waitFor(() => expect(phone.fakes.map.viewProps.pins).toMatchObject([{ id: 'warehouse' }]));
+  });
+
+  test('assigns a weekly template that is written while editing the site', async () => {
+    const { business, inspector } = await createSitesFixture([SITES[0]]);
+    const phone = await openSiteMap(inspector);
+    await phone.pressControl('Edit site');
+    await phone.pressControl(/1 checklist/);
+
+    await phone.pressControl('New template');
+    await phone.fillField('Title', 'Fire safety');
+    await phone.pressControl('Once a week');
+    await phone.pressControl('Fr');
+    await phone.fillField('Item 1', 'Exits are clear');
+    await phone.pressControl('Add an item');
+    await phone.fillField('Item 2', 'Extinguisher gauge');
+    await phone.pressControl('Photo');
+    await phone.pressControl('Save');
+    await phone.findControl(/2 checklists/);
+    await phone.pressControl('Save');
+    await phone.findControl('Edit site');
+
+    const checklists = await business.listDocuments('checklists');
+    expect(checklists.find(({ title }) => title === 'Fire safety')).toMatchObject({
+      siteId: 'hall',
+      weekday: 5,
+      items: [
+        { text: 'Exits are clear', type: 'bool' },
+        { text: 'Extinguisher gauge', type: 'photo' },
+      ],
+    });
+  });
+});
+
+describe('site reminders', () => {
+  function listReminderSiteNames({ fakes }) {
+    return fakes.geofences.registeredGeofences.map(({ message }) => message.title.replace('You are near ', ''));
+  }
+
+  async function openReminderExplainer(employee, configureFakes?) {
+    const phone = await launchApp(employee, configureFakes);
+    await phone.pressControl('Settings');
+    await phone.pressControl('Remind me at the site');
+    await phone.screen.findByText('Location in the background');
+    return phone;
+  }
+
+  async function createRemindersFixture(sites) {
+    const fixture = await createSitesFixture(sites);
+    const phone = await openReminderExplainer(fixture.inspector);
+    await phone.pressControl('Continue');
+    await waitFor(() => expect(listReminderSiteNames(phone)).not.toEqual([]));
+    return { ...fixture, phone };
+  }
+
+  test("registers the 20 nearest of 25 sites, then none when the business's flag goes off", async () => {
+    const sites = Array.from({ length: 25 }, (_, index) => buildSite(`${25 - index}`, index * 500));
+    const { business, phone } = await createRemindersFixture(sites);
+    await waitFor(() =>
+      expect(listReminderSiteNames(phone).join(' ')).toBe('25 24 23 22 21 20 19 18 17 16 15 14 13 12 11 10 9 8 7 6'),
+    );
+
+    await business.update({ siteRemindersAllowed: false });
+
+    await waitFor(() => expect(listReminderSiteNames(phone)).toEqual([]));
+  });
+
+  test("removes a site's geofence when its run is sent", async () => {
+    const { phone, sendRun } = await createRemindersFixture(SITES);
+
+    await sendRun('hall');
+
+    await waitFor(() => expect(listReminderSiteNames(phone)).toEqual(['Warehouse']));
+  });
+
+  test.each([
+    ['the toggle is switched off', (phone) => phone.pressControl('Remind me at the site')],
+    ['the employee signs out', (phone) => phone.signOut()],
+    [
+      'background permission is revoked',
+      ({ fakes }) => {
+        act(() => fakes.device.setForeground(false));
+        fakes.geofences.permissionStatus = 'denied';
+        fakes.device.setForeground(true);
+      },
+    ],
+  ])('removes all geofences when %s', async (_description, disableReminders) => {
+    const { phone } = await createRemindersFixture(SITES);
+
+    await disableReminders(phone);
+
+    await waitFor(() => expect(listReminderSiteNames(phone)).toEqual([]));
+  });
+
+  test('shows no system prompt when the explainer is dismissed', async () => {
+    const phone = await openReminderExplainer((await createSitesFixture(SITES)).inspector);
+
+    await phone.pressControl('Not now');
+
+    expect(phone.fakes.geofences.promptCount).toBe(0);
+    expect(await phone.findControl('Remind me at the site')).not.toBeChecked();
+  });
+});
