@@ -1,8 +1,3 @@
-import type { CommandContracts } from '../core';
-
-export const bookingCommands = {} satisfies CommandContracts;
-export type BookingErrorCode = never;
-export type BookingNotificationParams = object;
-export interface Booking {
-  id: string;
-}
+export * from './booking';
+export * from './bookingCommands';
+export * from './bookingPass';

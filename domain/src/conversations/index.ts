@@ -1,9 +1,3 @@
-import type { CommandContracts } from '../core';
-
-export const conversationCommands = {} satisfies CommandContracts;
-export interface Message {
-  id: string;
-}
-export interface Thread {
-  id: string;
-}
+export * from './conversationCommands';
+export * from './splitTextByContacts';
+export * from './thread';

@@ -1,11 +1,4 @@
-import type { CommandContracts } from '../core';
-
-export const requestCommands = {} satisfies CommandContracts;
-export type RequestErrorCode = never;
-export type RequestNotificationParams = object;
-export interface RequestType {
-  id: string;
-}
-export interface ServiceRequest {
-  id: string;
-}
+export * from './requestCommands';
+export * from './requestFieldValues';
+export * from './requestType';
+export * from './serviceRequest';

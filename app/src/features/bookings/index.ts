@@ -1,6 +1,21 @@
-import type { ActionItem } from '../../common/ActionItem';
+import { BookingConversationScreen } from './BookingConversationScreen';
+import { BookingPassScreen } from './BookingPassScreen';
+import { BookingScannerScreen } from './BookingScannerScreen';
+import { BookingScreen } from './BookingScreen';
+import { BookingsScreen } from './BookingsScreen';
+import { ClientChatScreen } from './ClientChatScreen';
+import { NewBookingScreen } from './NewBookingScreen';
 
-export const bookingScreens = { Bookings: (): null => null };
-export const useBookingCaption = (): string | undefined => undefined;
-export const useBookingActionItems = (): ActionItem[] => [];
-export const bookingNotificationPresenters = {};
+export { bookingNotificationPresenters } from './bookingNotificationPresenters';
+export { useBookingActionItems } from './useBookingActionItems';
+export { useBookingCaption } from './useBookingCaption';
+
+export const bookingScreens = {
+  Bookings: BookingsScreen,
+  Booking: BookingScreen,
+  NewBooking: NewBookingScreen,
+  BookingScanner: BookingScannerScreen,
+  BookingPass: BookingPassScreen,
+  BookingConversation: BookingConversationScreen,
+  ClientChat: ClientChatScreen,
+};

@@ -1,6 +1,15 @@
-import type { ActionItem } from '../../common/ActionItem';
+import { NewRequestScreen } from './NewRequestScreen';
+import { RequestConversationScreen } from './RequestConversationScreen';
+import { RequestScreen } from './RequestScreen';
+import { RequestsScreen } from './RequestsScreen';
 
-export const requestScreens = { Requests: (): null => null };
-export const useRequestCaption = (): string | undefined => undefined;
-export const useRequestActionItems = (): ActionItem[] => [];
-export const requestNotificationPresenters = {};
+export { requestNotificationPresenters } from './requestNotificationPresenters';
+export { useRequestActionItems } from './useRequestActionItems';
+export { useRequestCaption } from './useRequestCaption';
+
+export const requestScreens = {
+  Requests: RequestsScreen,
+  Request: RequestScreen,
+  NewRequest: NewRequestScreen,
+  RequestConversation: RequestConversationScreen,
+};

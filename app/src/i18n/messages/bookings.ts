@@ -1,5 +1,140 @@
 import type { MessageCatalog, BookingErrorCode, Translation } from '@kezek/domain';
 
-export const bookingMessages = {} satisfies MessageCatalog;
+export const bookingMessages = {
+  tabs: {
+    schedule: { en: 'Schedule', ru: 'Расписание', kk: 'Кесте', zh: '日程' },
+    clients: { en: 'Clients', ru: 'Клиенты', kk: 'Клиенттер', zh: '客户' },
+  },
+  stages: {
+    expected: { en: 'Expected', ru: 'Ожидаем', kk: 'Күтілуде', zh: '待到店' },
+    late: { en: 'Late', ru: 'Опаздывает', kk: 'Кешігуде', zh: '已迟到' },
+    arrived: { en: 'Arrived', ru: 'На месте', kk: 'Келді', zh: '已到店' },
+    completed: { en: 'Completed', ru: 'Завершена', kk: 'Аяқталды', zh: '已完成' },
+    cancelled: { en: 'Cancelled', ru: 'Отменена', kk: 'Жойылды', zh: '已取消' },
+  },
+  nextAt: { en: 'Next {{time}}', ru: 'Далее {{time}}', kk: 'Келесі {{time}}', zh: '下一个 {{time}}' },
+  idle: { en: 'None ahead', ru: 'Больше нет', kk: 'Алда жоқ', zh: '暂无预订' },
+  now: { en: 'Now', ru: 'Сейчас', kk: 'Қазір', zh: '现在' },
+  guestCount: {
+    en: { one: '{{count}} guest', other: '{{count}} guests' },
+    ru: { one: '{{count}} гость', few: '{{count}} гостя', many: '{{count}} гостей' },
+    kk: '{{count}} қонақ',
+    zh: '{{count}} 位客人',
+  },
+  own: { en: 'Yours', ru: 'Ваша', kk: 'Сізде', zh: '您负责' },
+  showEarlier: {
+    en: 'Show {{count}} earlier',
+    ru: 'Показать прошедшие: {{count}}',
+    kk: 'Өткендерін көрсету: {{count}}',
+    zh: '显示较早的 {{count}} 个',
+  },
+  chooseDate: { en: 'Choose a date', ru: 'Выбрать дату', kk: 'Күнді таңдау', zh: '选择日期' },
+  emptyTitle: {
+    en: 'No bookings on this day',
+    ru: 'На этот день броней нет',
+    kk: 'Бұл күнге брондау жоқ',
+    zh: '当天没有预订',
+  },
+  emptyText: {
+    en: 'Clients’ bookings appear here. Add a phoned-in one with the + button.',
+    ru: 'Здесь появятся брони клиентов. Бронь по телефону добавьте кнопкой +.',
+    kk: 'Клиенттердің брондаулары осында шығады. Телефонмен түскенін + түймесімен қосыңыз.',
+    zh: '客户的预订会显示在这里。电话预订可点 + 添加。',
+  },
+  noChatsTitle: { en: 'No client chats', ru: 'Чатов с клиентами нет', kk: 'Клиенттермен чат жоқ', zh: '没有客户对话' },
+  noChatsText: {
+    en: 'When a client writes to your business, the chat appears here.',
+    ru: 'Когда клиент напишет вам, чат появится здесь.',
+    kk: 'Клиент жазғанда, чат осында шығады.',
+    zh: '客户发来消息后，对话会显示在这里。',
+  },
+  booking: { en: 'Booking', ru: 'Бронь', kk: 'Брондау', zh: '预订' },
+  clientName: { en: 'Client’s name', ru: 'Имя клиента', kk: 'Клиенттің аты', zh: '客户姓名' },
+  clientPhone: { en: 'Phone', ru: 'Телефон', kk: 'Телефон', zh: '电话' },
+  date: { en: 'Date', ru: 'Дата', kk: 'Күні', zh: '日期' },
+  time: { en: 'Time', ru: 'Время', kk: 'Уақыты', zh: '时间' },
+  guests: { en: 'Guests', ru: 'Гостей', kk: 'Қонақ саны', zh: '人数' },
+  service: { en: 'Booked', ru: 'Что', kk: 'Қызмет', zh: '预订项目' },
+  serviceField: {
+    en: 'Table, room or service (optional)',
+    ru: 'Стол, номер или услуга (необязательно)',
+    kk: 'Үстел, бөлме не қызмет (міндетті емес)',
+    zh: '餐桌、房间或服务（选填）',
+  },
+  commentField: {
+    en: 'Comment (optional)',
+    ru: 'Комментарий (необязательно)',
+    kk: 'Ескертпе (міндетті емес)',
+    zh: '备注（选填）',
+  },
+  comment: { en: 'Comment', ru: 'Комментарий', kk: 'Ескертпе', zh: '备注' },
+  passCode: { en: 'Pass code', ru: 'Код брони', kk: 'Брондау коды', zh: '预订码' },
+  assignee: { en: 'Handled by', ru: 'Ведёт', kk: 'Жауапты', zh: '负责人' },
+  arrival: { en: 'Arrival', ru: 'Прибытие', kk: 'Келген уақыты', zh: '到店时间' },
+  recordArrival: { en: 'Mark as arrived', ru: 'Отметить прибытие', kk: 'Келді деп белгілеу', zh: '标记为已到店' },
+  complete: { en: 'Complete', ru: 'Завершить', kk: 'Аяқтау', zh: '完成' },
+  completeBooking: { en: 'Complete booking', ru: 'Завершить бронь', kk: 'Брондауды аяқтау', zh: '完成预订' },
+  report: { en: 'Report', ru: 'Отчёт', kk: 'Есеп', zh: '报告' },
+  reports: {
+    served: { en: 'All went well', ru: 'Всё прошло хорошо', kk: 'Бәрі жақсы өтті', zh: '一切顺利' },
+  },
+  cancel: { en: 'Cancel booking', ru: 'Отменить бронь', kk: 'Брондауды жою', zh: '取消预订' },
+  cancelReason: { en: 'Reason for cancelling', ru: 'Причина отмены', kk: 'Жою себебі', zh: '取消原因' },
+  cancelReasons: {
+    withdrawn: { en: 'The client cancelled', ru: 'Клиент отменил', kk: 'Клиент бас тартты', zh: '客户取消' },
+    noShow: { en: 'Did not come', ru: 'Не пришли', kk: 'Келмеді', zh: '未到店' },
+  },
+  taken: { en: 'The booking is yours', ru: 'Бронь ваша', kk: 'Брондау сізде', zh: '预订已由您接手' },
+  newBooking: { en: 'New booking', ru: 'Новая бронь', kk: 'Жаңа брондау', zh: '新预订' },
+  create: { en: 'Create booking', ru: 'Создать бронь', kk: 'Брондау жасау', zh: '创建预订' },
+  created: { en: 'Booking created', ru: 'Бронь создана', kk: 'Брондау жасалды', zh: '预订已创建' },
+  pass: {
+    title: { en: 'Booking pass', ru: 'Код брони', kk: 'Брондау коды', zh: '预订凭证' },
+    scan: { en: 'Scan pass', ru: 'Сканировать код', kk: 'Кодты сканерлеу', zh: '扫描凭证' },
+    scanNext: { en: 'Scan next pass', ru: 'Следующий код', kk: 'Келесі код', zh: '扫描下一个' },
+    submit: { en: 'Record arrival', ru: 'Отметить прибытие', kk: 'Келуін белгілеу', zh: '记录到店' },
+    admit: { en: 'Admit anyway', ru: 'Всё равно принять', kk: 'Сонда да қабылдау', zh: '仍然接待' },
+    openBooking: { en: 'Open booking', ru: 'Открыть бронь', kk: 'Брондауды ашу', zh: '查看预订' },
+    bookedFor: {
+      en: 'Booked for: {{time}}',
+      ru: 'Время брони: {{time}}',
+      kk: 'Брондау уақыты: {{time}}',
+      zh: '预订时间：{{time}}',
+    },
+    arrivedAt: { en: 'Arrived: {{time}}', ru: 'Прибытие: {{time}}', kk: 'Келгені: {{time}}', zh: '到店：{{time}}' },
+    verdicts: {
+      accepted: { en: 'Arrival recorded', ru: 'Прибытие отмечено', kk: 'Келуі белгіленді', zh: '已记录到店' },
+      wrong_day: { en: 'Wrong day', ru: 'Другой день', kk: 'Басқа күн', zh: '日期不符' },
+      cancelled: { en: 'Booking cancelled', ru: 'Бронь отменена', kk: 'Брондау жойылған', zh: '预订已取消' },
+      used: { en: 'Already used', ru: 'Уже использован', kk: 'Қолданылған', zh: '已使用' },
+    },
+  },
+  notifications: {
+    cancelled: { en: 'Booking cancelled', ru: 'Бронь отменена', kk: 'Брондау жойылды', zh: '预订已取消' },
+    clientArrived: { en: 'A client has arrived', ru: 'Клиент на месте', kk: 'Клиент келді', zh: '客户已到店' },
+    handedOver: { en: 'Handed-over booking', ru: 'Переданная бронь', kk: 'Тапсырылған брондау', zh: '转交的预订' },
+    handedOverTitle: {
+      en: '{{name}} handed you a booking',
+      ru: '{{name}} передаёт вам бронь',
+      kk: '{{name}} сізге брондау тапсырды',
+      zh: '{{name}} 将预订转交给您',
+    },
+    message: { en: 'Booking message', ru: 'Сообщение по брони', kk: 'Брондау хабарламасы', zh: '预订消息' },
+    clientMessage: { en: 'Client message', ru: 'Сообщение клиента', kk: 'Клиент хабарламасы', zh: '客户消息' },
+  },
+} satisfies MessageCatalog;
 
-export const bookingErrorMessages = {} satisfies Record<BookingErrorCode, Translation>;
+export const bookingErrorMessages = {
+  unknown_booking_code: {
+    en: 'No booking has this code',
+    ru: 'Брони с таким кодом нет',
+    kk: 'Мұндай кодпен брондау жоқ',
+    zh: '没有与此码对应的预订',
+  },
+  booking_time_passed: {
+    en: 'This time has already passed',
+    ru: 'Это время уже прошло',
+    kk: 'Бұл уақыт өтіп кеткен',
+    zh: '该时间已过',
+  },
+} satisfies Record<BookingErrorCode, Translation>;

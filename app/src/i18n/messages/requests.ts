@@ -1,5 +1,156 @@
 import type { MessageCatalog, RequestErrorCode, Translation } from '@kezek/domain';
 
-export const requestMessages = {} satisfies MessageCatalog;
+export const requestMessages = {
+  tabs: {
+    new: { en: 'New', ru: 'Новые', kk: 'Жаңа', zh: '待接' },
+    assigned: { en: 'Mine', ru: 'Мои', kk: 'Менікі', zh: '我的' },
+    team: { en: 'Team', ru: 'У коллег', kk: 'Топта', zh: '同事的' },
+    done: { en: 'Finished', ru: 'Закрытые', kk: 'Жабық', zh: '已完成' },
+  },
+  statuses: {
+    new: { en: 'New', ru: 'Новая', kk: 'Жаңа', zh: '待接' },
+    taken: { en: 'In progress', ru: 'В работе', kk: 'Орындалуда', zh: '处理中' },
+    done: { en: 'Finished', ru: 'Закрыта', kk: 'Жабылды', zh: '已完成' },
+  },
+  emptyTitles: {
+    new: { en: 'No new requests', ru: 'Новых заявок нет', kk: 'Жаңа өтінім жоқ', zh: '没有新请求' },
+    assigned: { en: 'You have no requests', ru: 'У вас нет заявок', kk: 'Сізде өтінім жоқ', zh: '您没有请求' },
+    team: {
+      en: 'No requests with colleagues',
+      ru: 'У коллег нет заявок',
+      kk: 'Әріптестерде өтінім жоқ',
+      zh: '同事没有处理中的请求',
+    },
+    done: { en: 'No finished requests', ru: 'Закрытых заявок нет', kk: 'Жабылған өтінім жоқ', zh: '没有已完成的请求' },
+  },
+  emptyTexts: {
+    new: {
+      en: 'Guests’ requests appear here. Add a phoned-in one with the + button.',
+      ru: 'Здесь появятся заявки гостей. Заявку по телефону добавьте кнопкой +.',
+      kk: 'Қонақтардың өтінімдері осында шығады. Телефонмен түскенін + түймесімен қосыңыз.',
+      zh: '客人的请求会显示在这里。来电请求可点 + 添加。',
+    },
+    assigned: {
+      en: 'Requests that you take stay here until you finish them.',
+      ru: 'Принятые вами заявки будут здесь, пока вы их не закроете.',
+      kk: 'Алған өтінімдеріңіз жабылғанша осында тұрады.',
+      zh: '您接手的请求会保留在这里，直到完成。',
+    },
+    team: {
+      en: 'Requests that your colleagues are working on appear here.',
+      ru: 'Здесь видны заявки, над которыми работают коллеги.',
+      kk: 'Әріптестеріңіз орындап жатқан өтінімдер осында шығады.',
+      zh: '同事正在处理的请求会显示在这里。',
+    },
+    done: {
+      en: 'Finished requests are kept here with their resolutions.',
+      ru: 'Здесь хранятся закрытые заявки и решения по ним.',
+      kk: 'Жабылған өтінімдер шешімімен бірге осында сақталады.',
+      zh: '已完成的请求及处理结果会保存在这里。',
+    },
+  },
+  newCount: {
+    en: { one: '{{count}} new', other: '{{count}} new' },
+    ru: { one: '{{count}} новая', few: '{{count}} новые', many: '{{count}} новых' },
+    kk: '{{count}} жаңа',
+    zh: '{{count}} 个待接',
+  },
+  assignedCount: { en: '{{count}} with you', ru: '{{count}} у вас', kk: 'Сізде {{count}}', zh: '您有 {{count}} 个' },
+  idle: { en: 'Nothing new', ru: 'Новых нет', kk: 'Жаңасы жоқ', zh: '暂无新请求' },
+  searchOlder: {
+    en: 'Search older requests',
+    ru: 'Искать в более ранних',
+    kk: 'Бұрынғыларынан іздеу',
+    zh: '搜索更早的请求',
+  },
+  overdueBy: {
+    en: 'Overdue {{duration}}',
+    ru: 'Просрочена на {{duration}}',
+    kk: '{{duration}} кешікті',
+    zh: '已逾期 {{duration}}',
+  },
+  dueIn: { en: 'Due in {{duration}}', ru: 'Осталось {{duration}}', kk: '{{duration}} қалды', zh: '还剩 {{duration}}' },
+  dueAt: { en: 'Due: {{time}}', ru: 'Срок: {{time}}', kk: 'Мерзімі: {{time}}', zh: '截止：{{time}}' },
+  receivedAt: { en: 'Received: {{time}}', ru: 'Поступила: {{time}}', kk: 'Түскені: {{time}}', zh: '收到：{{time}}' },
+  request: { en: 'Request', ru: 'Заявка', kk: 'Өтінім', zh: '服务请求' },
+  type: { en: 'Type', ru: 'Тип', kk: 'Түрі', zh: '类型' },
+  description: { en: 'What is needed', ru: 'Что нужно', kk: 'Не қажет', zh: '需求内容' },
+  location: { en: 'Room or place', ru: 'Номер или место', kk: 'Бөлме немесе орын', zh: '房间或地点' },
+  received: { en: 'Received', ru: 'Поступила', kk: 'Түскені', zh: '收到时间' },
+  due: { en: 'Due', ru: 'Срок', kk: 'Мерзімі', zh: '截止时间' },
+  dueDate: { en: 'Due date', ru: 'Дата', kk: 'Күні', zh: '截止日期' },
+  dueTime: { en: 'Due time', ru: 'Время', kk: 'Уақыты', zh: '截止时刻' },
+  setDueTime: { en: 'Set a due time', ru: 'Указать срок', kk: 'Мерзім белгілеу', zh: '设置截止时间' },
+  defaultDue: {
+    en: 'Usually {{duration}} for this type',
+    ru: 'Для этого типа обычно {{duration}}',
+    kk: 'Бұл түрге әдетте {{duration}}',
+    zh: '此类型默认 {{duration}}',
+  },
+  assignee: { en: 'Handled by', ru: 'Исполнитель', kk: 'Орындаушы', zh: '处理人' },
+  contact: { en: 'Contact', ru: 'Контакт', kk: 'Байланыс', zh: '联系人' },
+  contactName: { en: 'Name', ru: 'Имя', kk: 'Аты', zh: '姓名' },
+  contactPhone: { en: 'Phone', ru: 'Телефон', kk: 'Телефон', zh: '电话' },
+  contactEmail: { en: 'E-mail', ru: 'Эл. почта', kk: 'Эл. пошта', zh: '电子邮箱' },
+  optionalField: {
+    en: '{{label}} (optional)',
+    ru: '{{label}} (необязательно)',
+    kk: '{{label}} (міндетті емес)',
+    zh: '{{label}}（选填）',
+  },
+  finish: { en: 'Finish', ru: 'Завершить', kk: 'Аяқтау', zh: '完成' },
+  finishRequest: { en: 'Finish request', ru: 'Закрыть заявку', kk: 'Өтінімді жабу', zh: '完成请求' },
+  resolutionHint: {
+    en: 'The guest can read the resolution',
+    ru: 'Гость может прочитать решение',
+    kk: 'Шешімді қонақ оқи алады',
+    zh: '客人可以看到处理结果',
+  },
+  resolution: { en: 'Resolution', ru: 'Решение', kk: 'Шешім', zh: '处理结果' },
+  resolutions: {
+    completed: { en: 'Done as asked', ru: 'Выполнено', kk: 'Орындалды', zh: '已按要求完成' },
+    withdrawn: { en: 'No longer needed', ru: 'Уже не нужно', kk: 'Енді қажет емес', zh: '已不需要' },
+  },
+  taken: { en: 'The request is yours', ru: 'Заявка ваша', kk: 'Өтінім сізде', zh: '请求已由您接手' },
+  finished: { en: 'Request finished', ru: 'Заявка закрыта', kk: 'Өтінім жабылды', zh: '请求已完成' },
+  newRequest: { en: 'New request', ru: 'Новая заявка', kk: 'Жаңа өтінім', zh: '新请求' },
+  create: { en: 'Create request', ru: 'Создать заявку', kk: 'Өтінім жасау', zh: '创建请求' },
+  created: { en: 'Request created', ru: 'Заявка создана', kk: 'Өтінім жасалды', zh: '请求已创建' },
+  noTypesTitle: {
+    en: 'No request types yet',
+    ru: 'Типов заявок пока нет',
+    kk: 'Өтінім түрлері әлі жоқ',
+    zh: '还没有请求类型',
+  },
+  noTypesText: {
+    en: 'Ask your administrator to add them in the web console.',
+    ru: 'Попросите администратора добавить их в веб-консоли.',
+    kk: 'Әкімшіден оларды веб-консольде қосуды сұраңыз.',
+    zh: '请管理员在网页控制台中添加。',
+  },
+  notifications: {
+    handedOverLabel: { en: 'Handed-over request', ru: 'Переданная заявка', kk: 'Тапсырылған өтінім', zh: '转交的请求' },
+    handedOverBody: {
+      en: '{{name}} handed the request over to you',
+      ru: '{{name}} передаёт заявку вам',
+      kk: '{{name}} өтінімді сізге тапсырды',
+      zh: '{{name}} 已将请求转交给您',
+    },
+    messageLabel: { en: 'Request message', ru: 'Сообщение по заявке', kk: 'Өтінім хабарламасы', zh: '请求消息' },
+  },
+} satisfies MessageCatalog;
 
-export const requestErrorMessages = {} satisfies Record<RequestErrorCode, Translation>;
+export const requestErrorMessages = {
+  request_type_archived: {
+    en: 'This type is no longer used. Choose another.',
+    ru: 'Этот тип больше не используется. Выберите другой.',
+    kk: 'Бұл түр енді қолданылмайды. Басқасын таңдаңыз.',
+    zh: '该类型已停用，请选择其他类型。',
+  },
+  due_time_passed: {
+    en: 'The due time has already passed',
+    ru: 'Этот срок уже прошёл',
+    kk: 'Бұл мерзім өтіп кеткен',
+    zh: '截止时间已过',
+  },
+} satisfies Record<RequestErrorCode, Translation>;

@@ -1,0 +1,50 @@
+import { formatRequestTitle, type ServiceRequest } from '@kezek/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { UnreadChip } from '../../common/conversation/UnreadChip';
+import { Card } from '../../components/Card';
+import { GalleryIcon, ProfileIcon } from '../../components/icons';
+import { layoutStyles } from '../../components/layoutStyles';
+import { ListRow } from '../../components/ListRow';
+import { StatusChip } from '../../components/StatusChip';
+import { DueChip } from './DueChip';
+import { TakeRequestButton } from './TakeRequestButton';
+
+interface RequestCardProps {
+  request: ServiceRequest;
+  unreadCount?: number;
+  isAssigneeShown?: boolean;
+}
+
+export const RequestCard = memo(function RequestCard({
+  request,
+  unreadCount = 0,
+  isAssigneeShown = true,
+}: RequestCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { assigneeName, photoIds } = request;
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={formatRequestTitle(request)}
+        subtitle={request.description}
+        maxLineCount={2}
+        hasChevron
+        onPress={() => navigation.navigate('Request', { requestId: request.id })}
+      />
+      <View style={layoutStyles.row}>
+        <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>
+          <DueChip request={request} />
+          {isAssigneeShown && assigneeName !== null && <StatusChip label={assigneeName} icon={ProfileIcon} />}
+          {photoIds.length > 0 && <StatusChip label={String(photoIds.length)} icon={GalleryIcon} />}
+          <UnreadChip count={unreadCount} />
+        </View>
+        {request.status === 'new' && <TakeRequestButton request={request} size="compact" />}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { gap: 8, paddingVertical: 14 } });
