@@ -1,3 +1,4 @@
+import { useOrphanedPhotoCleanup } from '../common/photos/usePhotoUploader';
 import { useChecklistReplay } from '../features/checklists';
 import { useSiteReminders } from '../features/checklists/sites';
 import { useTaskSync } from '../features/tasks';
@@ -9,5 +10,6 @@ export function BackgroundTasks(): null {
   useChecklistReplay();
   useSiteReminders();
   useTaskSync();
+  useOrphanedPhotoCleanup();
   return null;
 }
