@@ -1,1 +1,2 @@
-export type PhotoErrorCode = never;
+export * from './photo';
+export * from './photoAccess';
