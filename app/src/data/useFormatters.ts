@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   ROLES,
   type Business,
+  type DateRange,
   type DateStyle,
   type Locale,
   type Role,
@@ -26,6 +27,8 @@ export interface Formatters {
   formatDate: (date: string, style: DateStyle) => string;
   /** `Today`, `Yesterday`, `Tomorrow` or `8 January`, for a `YYYY-MM-DD` date. */
   formatDay: (date: string) => string;
+  /** `2 Jan – 8 Jan`, or the one day written out. */
+  formatDateRange: (range: DateRange) => string;
   /** `Today, 18:30` */
   formatDateTime: (instant: number) => string;
   /** `18:30` today, `Yesterday, 18:30` on other days. */
@@ -58,6 +61,13 @@ function createFormatters(
     return formatDate(date, locale, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear');
   }
 
+  function formatDateRange({ startDate, endDate }: DateRange): string {
+    if (startDate === endDate) return formatDate(startDate, locale, 'long');
+
+    const style = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'short' : 'withYear';
+    return `${formatDate(startDate, locale, style)} – ${formatDate(endDate, locale, style)}`;
+  }
+
   function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / 60);
     const minutes = totalMinutes % 60;
@@ -76,6 +86,7 @@ function createFormatters(
   return {
     formatTime,
     formatDay,
+    formatDateRange,
     formatDateTime,
     formatDuration,
     formatDistance,
