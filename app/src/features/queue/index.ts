@@ -1,6 +1,7 @@
-import type { ActionItem } from '../../common/ActionItem';
+import { QueueScreen } from './QueueScreen';
 
-export const queueScreens = { Queue: (): null => null };
-export const useQueueCaption = (): string | undefined => undefined;
-export const useQueueActionItems = (): ActionItem[] => [];
-export const queueNotificationPresenters = {};
+export { queueNotificationPresenters } from './queueNotificationPresenters';
+export { useQueueActionItems } from './useQueueActionItems';
+export { useQueueCaption } from './useQueueCaption';
+
+export const queueScreens = { Queue: QueueScreen };

@@ -1,5 +1,162 @@
 import type { MessageCatalog, QueueErrorCode, Translation } from '@kezek/domain';
 
-export const queueMessages = {} satisfies MessageCatalog;
+export const queueMessages = {
+  windowTab: { en: 'My window', ru: 'Моё окно', kk: 'Менің терезем', zh: '我的窗口' },
+  ticketsTab: { en: 'All tickets', ru: 'Все талоны', kk: 'Барлық талон', zh: '全部号票' },
+  ticket: { en: 'Ticket {{number}}', ru: 'Талон {{number}}', kk: 'Талон {{number}}', zh: '{{number}} 号' },
+  waitingCount: {
+    en: { one: '{{count}} waiting', other: '{{count}} waiting' },
+    ru: { one: '{{count}} ждёт', few: '{{count}} ждут', many: '{{count}} ждут' },
+    kk: '{{count}} күтуде',
+    zh: '{{count}} 人等候',
+  },
+  idle: { en: 'No queue', ru: 'Очереди нет', kk: 'Кезек жоқ', zh: '无人排队' },
+  windows: {
+    pick: { en: 'Pick your window', ru: 'Выберите своё окно', kk: 'Терезеңізді таңдаңыз', zh: '选择您的窗口' },
+    free: { en: 'Free', ru: 'Свободно', kk: 'Бос', zh: '空闲' },
+    take: { en: 'Work here', ru: 'Занять окно', kk: 'Терезеге отыру', zh: '在此办理' },
+    takeOver: { en: 'Take over', ru: 'Сменить коллегу', kk: 'Әріптесті ауыстыру', zh: '接替' },
+    takeOverTitle: {
+      en: 'Take over {{label}}?',
+      ru: 'Занять «{{label}}»?',
+      kk: '«{{label}}» терезесін аласыз ба?',
+      zh: '接替“{{label}}”？',
+    },
+    takeOverText: {
+      en: 'Your colleague will be told. If a guest is at the window, you carry on serving them.',
+      ru: 'Коллега получит уведомление. Если у окна есть гость, он перейдёт к вам.',
+      kk: 'Әріптесіңізге хабар барады. Терезеде қонақ болса, ол сізге өтеді.',
+      zh: '同事会收到通知。窗口如有客人，将由您继续办理。',
+    },
+    leave: { en: 'Leave the window', ru: 'Освободить окно', kk: 'Терезені босату', zh: '离开窗口' },
+    emptyTitle: { en: 'No windows yet', ru: 'Окон пока нет', kk: 'Терезе әлі жоқ', zh: '还没有窗口' },
+    emptyText: {
+      en: 'An administrator adds windows and their services in the web console.',
+      ru: 'Окна и их услуги добавляет администратор в веб-кабинете.',
+      kk: 'Терезелер мен қызметтерді әкімші веб-кабинетте қосады.',
+      zh: '请管理员在网页后台添加窗口和业务。',
+    },
+    idleTitle: {
+      en: 'Ready for the next guest',
+      ru: 'Можно вызывать гостя',
+      kk: 'Келесі қонақты шақыруға болады',
+      zh: '可以叫下一位',
+    },
+  },
+  statuses: {
+    called: { en: 'Called', ru: 'Вызван', kk: 'Шақырылды', zh: '已叫号' },
+    serving: { en: 'Serving', ru: 'На приёме', kk: 'Қабылдауда', zh: '办理中' },
+  },
+  callNext: { en: 'Call next', ru: 'Вызвать следующего', kk: 'Келесіні шақыру', zh: '叫下一位' },
+  callAgain: { en: 'Call again', ru: 'Вызвать снова', kk: 'Қайта шақыру', zh: '重新叫号' },
+  start: { en: 'Start', ru: 'Начать приём', kk: 'Қабылдауды бастау', zh: '开始办理' },
+  finish: { en: 'Finish', ru: 'Завершить', kk: 'Аяқтау', zh: '办理完成' },
+  dialGuest: { en: 'Phone the guest', ru: 'Позвонить гостю', kk: 'Қонаққа қоңырау шалу', zh: '致电客人' },
+  noShow: { en: 'No-show', ru: 'Неявка', kk: 'Келмеді', zh: '过号' },
+  noShowTitle: {
+    en: 'Close {{number}} as a no-show?',
+    ru: 'Отметить неявку по талону {{number}}?',
+    kk: '{{number}} талонының иесі келмеді ме?',
+    zh: '将 {{number}} 号记为过号？',
+  },
+  cancelText: {
+    en: 'This cannot be undone. The guest would need a new ticket.',
+    ru: 'Вернуть талон нельзя. Гостю понадобится новый.',
+    kk: 'Талон қалпына келмейді. Қонаққа жаңасы керек болады.',
+    zh: '此操作无法撤销，客人需要重新取号。',
+  },
+  waitingSection: {
+    en: 'Waiting · {{count}}',
+    ru: 'Ожидают · {{count}}',
+    kk: 'Күтуде · {{count}}',
+    zh: '等候中 · {{count}}',
+  },
+  currentSection: { en: 'At the windows', ru: 'У окон', kk: 'Терезелерде', zh: '窗口办理中' },
+  reservedFor: { en: 'For {{name}}', ru: 'Передан: {{name}}', kk: 'Кімге: {{name}}', zh: '已转给 {{name}}' },
+  moveUp: { en: 'Move up', ru: 'Поднять', kk: 'Жоғары жылжыту', zh: '上移' },
+  moveDown: { en: 'Move down', ru: 'Опустить', kk: 'Төмен жылжыту', zh: '下移' },
+  cancel: { en: 'Cancel the ticket', ru: 'Отменить талон', kk: 'Талонды жою', zh: '取消号票' },
+  cancelTitle: {
+    en: 'Cancel ticket {{number}}?',
+    ru: 'Отменить талон {{number}}?',
+    kk: '{{number}} талоны жойылсын ба?',
+    zh: '取消 {{number}} 号？',
+  },
+  keep: { en: 'Keep the ticket', ru: 'Оставить талон', kk: 'Талонды қалдыру', zh: '保留号票' },
+  emptyTitle: { en: 'Nobody is waiting', ru: 'Никто не ждёт', kk: 'Ешкім күтіп тұрған жоқ', zh: '无人等候' },
+  emptyText: {
+    en: 'New tickets appear here. Add a walk-in guest with the plus button.',
+    ru: 'Новые талоны появятся здесь. Чтобы выдать талон гостю, нажмите плюс.',
+    kk: 'Жаңа талондар осында шығады. Қонаққа талон беру үшін плюсті басыңыз.',
+    zh: '新号票会显示在这里。点按加号可为到店客人取号。',
+  },
+  newTicket: {
+    title: { en: 'New ticket', ru: 'Новый талон', kk: 'Жаңа талон', zh: '取号' },
+    phone: { en: 'Guest’s phone number', ru: 'Телефон гостя', kk: 'Қонақтың телефоны', zh: '客人手机号' },
+    service: { en: 'Service', ru: 'Услуга', kk: 'Қызмет', zh: '业务' },
+    serviceRequired: { en: 'Choose a service', ru: 'Выберите услугу', kk: 'Қызметті таңдаңыз', zh: '请选择业务' },
+    submit: { en: 'Issue ticket', ru: 'Выдать талон', kk: 'Талон беру', zh: '确认取号' },
+    issuedTitle: { en: 'Ticket issued', ru: 'Талон выдан', kk: 'Талон берілді', zh: '取号成功' },
+    issuedText: {
+      en: 'Tell the guest their number',
+      ru: 'Назовите гостю его номер',
+      kk: 'Қонаққа нөмірін айтыңыз',
+      zh: '请把号码告诉客人',
+    },
+  },
+  notifications: {
+    createdTitle: {
+      en: 'Ticket {{number}} is waiting',
+      ru: 'Талон {{number}} ждёт',
+      kk: '{{number}} талоны күтуде',
+      zh: '{{number}} 号正在等候',
+    },
+    handedOverLabel: { en: 'Handed-over ticket', ru: 'Переданный талон', kk: 'Тапсырылған талон', zh: '转交的号票' },
+    handedOverBody: {
+      en: '{{name}} handed it over to you',
+      ru: '{{name}} передаёт талон вам',
+      kk: '{{name}} сізге тапсырды',
+      zh: '{{name}} 已转交给您',
+    },
+    takenOverLabel: { en: 'Window taken over', ru: 'Смена оператора', kk: 'Оператор ауысты', zh: '窗口被接替' },
+    takenOverBody: {
+      en: '{{name}} took over your window',
+      ru: 'В вашем окне теперь {{name}}',
+      kk: 'Терезеңізге {{name}} отырды',
+      zh: '{{name}} 接替了您的窗口',
+    },
+  },
+} satisfies MessageCatalog;
 
-export const queueErrorMessages = {} satisfies Record<QueueErrorCode, Translation>;
+export const queueErrorMessages = {
+  window_not_selected: {
+    en: 'This window is no longer yours. Pick one again.',
+    ru: 'Это окно уже не ваше. Выберите окно заново.',
+    kk: 'Бұл терезе енді сіздікі емес. Қайта таңдаңыз.',
+    zh: '该窗口已不属于您，请重新选择。',
+  },
+  window_busy: {
+    en: 'Finish ticket {{number}} first',
+    ru: 'Сначала завершите талон {{number}}',
+    kk: 'Алдымен {{number}} талонын аяқтаңыз',
+    zh: '请先办完 {{number}} 号',
+  },
+  queue_empty: {
+    en: 'Nobody is waiting for this window',
+    ru: 'К этому окну никого нет',
+    kk: 'Бұл терезеге кезек жоқ',
+    zh: '该窗口无人等候',
+  },
+  queue_full: {
+    en: 'The queue is full. Serve or cancel some tickets first.',
+    ru: 'Очередь заполнена. Сначала примите гостей или отмените талоны.',
+    kk: 'Кезек толы. Алдымен қонақтарды қабылдаңыз не талондарды жойыңыз.',
+    zh: '队列已满，请先办理或取消部分号票。',
+  },
+  service_not_offered: {
+    en: 'No window offers this service now',
+    ru: 'Эту услугу сейчас не оказывает ни одно окно',
+    kk: 'Қазір бұл қызмет ешбір терезеде жоқ',
+    zh: '目前没有窗口办理该业务',
+  },
+} satisfies Record<QueueErrorCode, Translation>;
