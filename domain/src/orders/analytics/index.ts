@@ -1,3 +1,2 @@
-export interface SalesSummary {
-  id: string;
-}
+export * from './salesReport';
+export * from './salesSummary';

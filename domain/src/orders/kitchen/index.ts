@@ -1,5 +1,4 @@
-import type { CommandContracts } from '../../core';
-
-export const kitchenCommands = {} satisfies CommandContracts;
-export type KitchenErrorCode = never;
-export type KitchenNotificationParams = object;
+export * from './kitchenBoard';
+export * from './kitchenCommands';
+export * from './kitchenStages';
+export * from './sortStopList';

@@ -1,0 +1,48 @@
+import type { Dish } from '@kezek/domain';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { DishIcon, ForbiddenIcon } from '../../../components/icons';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useCommand } from '../../../data/commands/useCommand';
+import { useIsOnline } from '../../../data/connectivity/ConnectivityProvider';
+import { useFormatters } from '../../../data/useFormatters';
+import { showToast } from '../../../services/showToast';
+
+/** The switch is on while the dish is on sale. */
+export const StopListRow = memo(function StopListRow({ dish }: { dish: Dish }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatRecentTime } = useFormatters();
+  const isOnline = useIsOnline();
+  const setDishStop = useCommand('setDishStop');
+  const toggleInput = { dishId: dish.id, onStop: !dish.onStop };
+  const isStopped = setDishStop.isPendingFor(toggleInput) ? toggleInput.onStop : dish.onStop;
+
+  const subtitleParts = isStopped
+    ? [t('kitchen.stopList.stopped'), dish.stoppedAt && formatRecentTime(dish.stoppedAt), dish.stoppedByName]
+    : [t('kitchen.stopList.onSale'), formatMoney(dish.price)];
+
+  function showUndoToast(): void {
+    showToast({
+      kind: 'success',
+      message: t(dish.onStop ? 'kitchen.stopList.resumeSuccess' : 'kitchen.stopList.stopSuccess', { dish: dish.name }),
+      action: { label: t('common.undo'), onPress: () => setDishStop.execute({ dishId: dish.id, onStop: dish.onStop }) },
+    });
+  }
+
+  return (
+    <Card variant="row">
+      <SwitchRow
+        // A recycled row would otherwise animate its switch from the previous dish's state.
+        key={dish.id}
+        icon={isStopped ? ForbiddenIcon : DishIcon}
+        tone={isStopped ? 'danger' : 'accent'}
+        title={dish.name}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        value={!isStopped}
+        isDisabled={!isOnline}
+        onChange={() => setDishStop.execute(toggleInput, { onSuccess: showUndoToast })}
+      />
+    </Card>
+  );
+});
