@@ -1,9 +1,14 @@
-import type { CommandContracts } from '../core';
-
 export * from './bills/bill';
+export * from './bills/billLines';
+export * from './canVoidItem';
+export * from './combineAllergyNotes';
+export * from './guestOrder';
 export * from './menu';
 export * from './order';
+export * from './orderCommands';
+export * from './orderInput';
+export * from './orderItems';
+export * from './orderNotifications';
 export * from './table';
-export const orderCommands = {} satisfies CommandContracts;
-export type OrderErrorCode = never;
-export type OrderNotificationParams = object;
+export * from './tableGroups';
+export * from './tableSummary';

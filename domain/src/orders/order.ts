@@ -35,11 +35,14 @@ export interface Order {
   status: OrderStatus;
   tableId: string | null;
   tableLabel: string | null;
+  /** Null for a delivery, and for a QR order until it is confirmed. */
   tableSessionId: string | null;
   /** True until the order is cancelled, or is both paid and served. Bounds the live queries. */
   isOpen: boolean;
   isPaid: boolean;
   waiterId: string | null;
+  /** Set once a waiter has taken or confirmed the order, for its bill lines. */
+  waiterName?: string;
   courierId: string | null;
   items: OrderItem[];
   guestAllergy: string | null;

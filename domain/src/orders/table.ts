@@ -1,9 +1,12 @@
-/** Runs from the guests' first order until it is paid or closed. */
+/** Runs from the guests' first confirmed order, or from a merge, until it is paid or closed. */
 export interface TableSession {
   id: string;
   startedAt: number;
   guestAllergy: string | null;
+  /** Set only on the root table of a group. */
   openBillId: string | null;
+  /** The order lines sent so far, voided ones included. Bounds the size of the bill. */
+  lineCount: number;
 }
 
 export interface Table {

@@ -1,0 +1,40 @@
+import { CommandError, MAX_BILL_LINE_COUNT, type Table, type TableGroup, type TableSession } from '@kezek/domain';
+import type { BusinessContext } from '../../pipeline/context';
+
+export const FREE_TABLE_FIELDS = { waiterId: null, mergedIntoId: null, tableSession: null } satisfies Partial<Table>;
+
+/** Returns the session of `table`, or a new, unsaved one if the table is free. */
+export function getOrStartSession(context: BusinessContext, table: Table): TableSession {
+  return (
+    table.tableSession ?? {
+      id: context.collections.tables.doc().id,
+      startedAt: context.nowMs,
+      guestAllergy: null,
+      openBillId: null,
+      lineCount: 0,
+    }
+  );
+}
+
+export function countSessionLines(tables: Table[]): number {
+  return tables.reduce((sum, table) => sum + (table.tableSession?.lineCount ?? 0), 0);
+}
+
+export function assertBillLineCount(lineCount: number): void {
+  if (lineCount > MAX_BILL_LINE_COUNT) {
+    throw new CommandError('bill_too_long', `The bill would have ${lineCount} lines, above ${MAX_BILL_LINE_COUNT}.`, {
+      maximum: MAX_BILL_LINE_COUNT,
+    });
+  }
+}
+
+/** The caller clears `openBillId`, in its own write to the root table. */
+export function deleteOpenBill(context: BusinessContext, { root }: TableGroup): void {
+  const billId = root.tableSession?.openBillId;
+  if (billId) context.transaction.delete(context.collections.bills.doc(billId));
+}
+
+/** Frees and unmerges every table of the group. */
+export function endGroupSessions(context: BusinessContext, { tables }: TableGroup): void {
+  for (const table of tables) context.transaction.update(context.collections.tables.doc(table.id), FREE_TABLE_FIELDS);
+}

@@ -1,0 +1,20 @@
+import { CommandError, isBillableOrder, type ParsedInput } from '@kezek/domain';
+import type { CommandContext } from '../../pipeline/context';
+import { loadGroupWithOrders } from './loadTableGroup';
+import { deleteOpenBill, FREE_TABLE_FIELDS } from './tableSessions';
+
+/** Each table keeps the orders that were placed at it; one with nothing to pay becomes free. */
+export async function unmergeTables(context: CommandContext, input: ParsedInput<'unmergeTables'>): Promise<void> {
+  const group = await loadGroupWithOrders(context, input.tableId);
+
+  if (group.tables.length === 1) throw new CommandError('status_changed', `Table ${input.tableId} is not merged.`);
+
+  deleteOpenBill(context, group);
+  for (const { id, tableSession } of group.tables) {
+    const isOccupied = tableSession && group.orders.some((order) => order.tableId === id && isBillableOrder(order));
+    context.transaction.update(
+      context.collections.tables.doc(id),
+      isOccupied ? { mergedIntoId: null, tableSession: { ...tableSession, openBillId: null } } : FREE_TABLE_FIELDS,
+    );
+  }
+}
