@@ -1,10 +1,5 @@
-import type { CommandContracts } from '../core';
-
-export const checklistCommands = {} satisfies CommandContracts;
-export type ChecklistErrorCode = never;
-export interface ChecklistRun {
-  id: string;
-}
-export interface ChecklistSummary {
-  id: string;
-}
+export * from './checklistAnalytics';
+export * from './checklistAnswers';
+export * from './checklistCommands';
+export * from './checklistRun';
+export * from './todayChecklists';

@@ -1,4 +1,5 @@
 import type { checklistCommands } from '@kezek/domain';
 import type { CommandHandlers } from '../pipeline/context';
+import { sendChecklistRun } from './sendChecklistRun';
 
-export const checklistHandlers: CommandHandlers<typeof checklistCommands> = {};
+export const checklistHandlers: CommandHandlers<typeof checklistCommands> = { sendChecklistRun };

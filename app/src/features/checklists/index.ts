@@ -1,6 +1,15 @@
-import type { ActionItem } from '../../common/ActionItem';
+import { SiteAnalyticsScreen } from './analytics/SiteAnalyticsScreen';
+import { SiteRunsScreen } from './analytics/SiteRunsScreen';
+import { ChecklistFillScreen } from './fill/ChecklistFillScreen';
+import { TodayScreen } from './today/TodayScreen';
 
-export const checklistScreens = { Checklists: (): null => null };
-export const useChecklistCaption = (): string | undefined => undefined;
-export const useChecklistActionItems = (): ActionItem[] => [];
-export const useChecklistReplay = (): void => undefined;
+export { useChecklistActionItems } from './useChecklistActionItems';
+export { useChecklistCaption } from './useChecklistCaption';
+export { useChecklistReplay } from './useChecklistReplay';
+
+export const checklistScreens = {
+  Checklists: TodayScreen,
+  ChecklistFill: ChecklistFillScreen,
+  SiteAnalytics: SiteAnalyticsScreen,
+  SiteRuns: SiteRunsScreen,
+};

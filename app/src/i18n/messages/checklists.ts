@@ -1,5 +1,248 @@
-import type { MessageCatalog, ChecklistErrorCode, Translation } from '@kezek/domain';
+import type { ChecklistErrorCode, MessageCatalog, Translation } from '@kezek/domain';
 
-export const checklistMessages = {} satisfies MessageCatalog;
+export const checklistMessages = {
+  sentCount: {
+    en: '{{done}} of {{total}} sent',
+    ru: 'Сдано {{done}} из {{total}}',
+    kk: '{{done}}/{{total}} дайын',
+    zh: '已交 {{done}}/{{total}}',
+  },
+  overdueCount: {
+    en: '{{count}} overdue',
+    ru: 'Просрочено: {{count}}',
+    kk: 'Мерзімі өтті: {{count}}',
+    zh: '{{count}} 项逾期',
+  },
+  noneToday: { en: 'None today', ru: 'Сегодня нет', kk: 'Бүгін жоқ', zh: '今天没有' },
+  sentBy: {
+    en: 'Sent {{time}} by {{name}}',
+    ru: 'Сдан в {{time}} · {{name}}',
+    kk: '{{time}} жіберілді · {{name}}',
+    zh: '{{name}} 于 {{time}} 提交',
+  },
+  dueAt: { en: 'Due {{time}}', ru: 'До {{time}}', kk: 'Мерзімі {{time}}', zh: '{{time}} 截止' },
+  overdueSince: {
+    en: 'Overdue since {{time}}',
+    ru: 'Просрочен с {{time}}',
+    kk: 'Мерзімі өтті: {{time}}',
+    zh: '{{time}} 起逾期',
+  },
+  lateDetail: { en: 'late', ru: 'с опозданием', kk: 'кешігіп', zh: '迟交' },
+  onSiteOnlyDetail: { en: 'on site only', ru: 'только на объекте', kk: 'тек нысанда', zh: '仅限现场' },
+  draftDetail: {
+    en: 'draft {{answered}}/{{total}}',
+    ru: 'черновик {{answered}}/{{total}}',
+    kk: 'толтырылды {{answered}}/{{total}}',
+    zh: '草稿 {{answered}}/{{total}}',
+  },
+  queued: { en: 'Waiting to send', ru: 'Ждёт отправки', kk: 'Жіберуді күтуде', zh: '等待发送' },
+  notSent: { en: 'Not sent', ru: 'Не отправлен', kk: 'Жіберілмеді', zh: '未发送' },
+  sentToast: {
+    en: '“{{title}}” is sent',
+    ru: 'Чек-лист «{{title}}» отправлен',
+    kk: '«{{title}}» жіберілді',
+    zh: '“{{title}}”已提交',
+  },
+  refusedToast: {
+    en: '“{{title}}” was not sent. {{reason}}',
+    ru: 'Чек-лист «{{title}}» не отправлен. {{reason}}',
+    kk: '«{{title}}» жіберілмеді. {{reason}}',
+    zh: '“{{title}}”未发送。{{reason}}',
+  },
+  statuses: {
+    done: { en: 'Done', ru: 'Сдано', kk: 'Орындалды', zh: '已完成' },
+    late: { en: 'Sent late', ru: 'С опозданием', kk: 'Кеш жіберілді', zh: '迟交' },
+    pending: { en: 'Not due yet', ru: 'Срок не наступил', kk: 'Мерзімі келмеді', zh: '未到期' },
+    overdue: { en: 'Overdue', ru: 'Просрочено', kk: 'Мерзімі өтті', zh: '逾期' },
+    missed: { en: 'Missed', ru: 'Пропущено', kk: 'Орындалмады', zh: '漏做' },
+  },
+  home: {
+    fillIn: { en: 'Fill in', ru: 'Заполнить', kk: 'Толтыру', zh: '填写' },
+    checklistCount: {
+      en: { one: '{{count}} checklist', other: '{{count}} checklists' },
+      ru: { one: '{{count}} чек-лист', few: '{{count}} чек-листа', many: '{{count}} чек-листов' },
+      kk: '{{count}} чек-парақ',
+      zh: '{{count}} 份检查表',
+    },
+  },
+  today: {
+    siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '场所地图' },
+    otherSites: { en: 'Other sites', ru: 'Другие объекты', kk: 'Басқа нысандар', zh: '其他场所' },
+    insideSite: { en: 'You are here', ru: 'Вы здесь', kk: 'Осындасыз', zh: '您在这里' },
+    distance: { en: '{{distance}} away', ru: '{{distance}} от вас', kk: '{{distance}} жерде', zh: '距您 {{distance}}' },
+    earlierDrafts: {
+      en: 'Unsent drafts',
+      ru: 'Неотправленные черновики',
+      kk: 'Жіберілмеген жауаптар',
+      zh: '未发送的草稿',
+    },
+    emptySite: {
+      en: 'No checklists at this site today.',
+      ru: 'На этом объекте сегодня нет чек-листов.',
+      kk: 'Бүгін бұл нысанда чек-парақ жоқ.',
+      zh: '该场所今天没有检查表。',
+    },
+    emptyTitle: {
+      en: 'No checklists today',
+      ru: 'Сегодня чек-листов нет',
+      kk: 'Бүгін чек-парақ жоқ',
+      zh: '今天没有检查表',
+    },
+    emptyText: {
+      en: 'Checklists appear here when an inspector assigns them to a site.',
+      ru: 'Чек-листы появятся здесь, когда инспектор назначит их объекту.',
+      kk: 'Инспектор нысанға чек-парақ тағайындағанда, ол осында шығады.',
+      zh: '检查员为场所分配检查表后，会显示在这里。',
+    },
+    emptyInspectorText: {
+      en: 'Open the map to add a site and assign its checklists.',
+      ru: 'Откройте карту, чтобы добавить объект и назначить ему чек-листы.',
+      kk: 'Нысан қосып, чек-парақ тағайындау үшін картаны ашыңыз.',
+      zh: '打开地图，添加场所并分配检查表。',
+    },
+  },
+  fill: {
+    progress: {
+      en: '{{answered}} of {{total}} answered',
+      ru: 'Заполнено {{answered}} из {{total}}',
+      kk: '{{answered}}/{{total}} толтырылды',
+      zh: '已填 {{answered}}/{{total}}',
+    },
+    answer: { en: 'Answer', ru: 'Ответ', kk: 'Жауап', zh: '回答' },
+    noAnswer: { en: 'No answer', ru: 'Нет ответа', kk: 'Жауап жоқ', zh: '未回答' },
+    unansweredCount: {
+      en: { one: '{{count}} item still needs an answer', other: '{{count}} items still need an answer' },
+      ru: {
+        one: 'Остался {{count}} пункт без ответа',
+        few: 'Осталось {{count}} пункта без ответа',
+        many: 'Осталось {{count}} пунктов без ответа',
+      },
+      kk: '{{count}} тармаққа жауап берілмеген',
+      zh: '还有 {{count}} 项未回答',
+    },
+    required: {
+      bool: {
+        en: 'Choose Yes or No',
+        ru: 'Выберите «Да» или «Нет»',
+        kk: '«Иә» не «Жоқ» таңдаңыз',
+        zh: '请选择“是”或“否”',
+      },
+      text: { en: 'Write an answer', ru: 'Напишите ответ', kk: 'Жауап жазыңыз', zh: '请填写回答' },
+      photo: { en: 'Add a photo', ru: 'Добавьте фото', kk: 'Фото қосыңыз', zh: '请添加照片' },
+    },
+    outsideTitle: {
+      en: 'You are {{distance}} from {{site}}',
+      ru: 'До объекта «{{site}}» {{distance}}',
+      kk: '«{{site}}» нысанына дейін {{distance}}',
+      zh: '您距{{site}} {{distance}}',
+    },
+    outsideText: {
+      en: 'Come within {{radius}} to fill in this checklist. Your answers are kept.',
+      ru: 'Этот чек-лист заполняют в радиусе {{radius}}. Ваши ответы сохранены.',
+      kk: 'Бұл чек-парақ {{radius}} радиуста толтырылады. Жауаптарыңыз сақталады.',
+      zh: '请到 {{radius}} 范围内填写，已填内容会保留。',
+    },
+    outsideReason: {
+      en: 'On site only · {{distance}} away',
+      ru: 'Только на объекте · {{distance}} от вас',
+      kk: 'Тек нысанда · {{distance}} жерде',
+      zh: '仅限现场 · 距您 {{distance}}',
+    },
+    positionReason: {
+      en: 'On site only · needs your position',
+      ru: 'Только на объекте · нужна геолокация',
+      kk: 'Тек нысанда · геолокация керек',
+      zh: '仅限现场 · 需要定位',
+    },
+    queuedText: {
+      en: 'It will be sent when the app is open and has a connection.',
+      ru: 'Отправится сам, когда появится связь и приложение будет открыто.',
+      kk: 'Байланыс қосылып, қолданба ашық тұрғанда өзі жіберіледі.',
+      zh: '应用打开且联网后会自动发送。',
+    },
+    ownAnswersKept: {
+      en: 'Your own answers stay on this phone.',
+      ru: 'Ваши ответы остались на этом телефоне.',
+      kk: 'Сіздің жауаптарыңыз осы телефонда қалды.',
+      zh: '您填写的内容仍保留在本机。',
+    },
+    ownAnswers: { en: 'My answers', ru: 'Мои ответы', kk: 'Менікі', zh: '我的回答' },
+    sentAnswers: { en: 'Sent answers', ru: 'Отправленные', kk: 'Жіберілгені', zh: '已提交的回答' },
+    onTime: { en: 'Sent on time', ru: 'Сдан вовремя', kk: 'Уақытында жіберілді', zh: '按时提交' },
+    deleteDraft: { en: 'Delete my draft', ru: 'Удалить мой черновик', kk: 'Жауаптарымды өшіру', zh: '删除我的草稿' },
+    deleteDraftText: {
+      en: 'Your unsent answers and photos will be deleted from this phone.',
+      ru: 'Неотправленные ответы и фото будут удалены с этого телефона.',
+      kk: 'Жіберілмеген жауаптар мен фотолар осы телефоннан өшіріледі.',
+      zh: '未发送的回答和照片将从本机删除。',
+    },
+  },
+  analytics: {
+    title: { en: 'Site analytics', ru: 'Аналитика объектов', kk: 'Нысандар талдауы', zh: '场所统计' },
+    allSites: {
+      en: 'Done at all sites',
+      ru: 'Сдано по всем объектам',
+      kk: 'Барлық нысанда орындалды',
+      zh: '全部场所完成率',
+    },
+    bySite: { en: 'By site', ru: 'По объектам', kk: 'Нысандар бойынша', zh: '按场所' },
+    lateCount: {
+      en: '{{count}} sent late',
+      ru: 'С опозданием: {{count}}',
+      kk: 'Кеш жіберілді: {{count}}',
+      zh: '{{count}} 次迟交',
+    },
+    emptyTitle: { en: 'No checklists', ru: 'Чек-листов нет', kk: 'Чек-парақ жоқ', zh: '没有检查表' },
+    emptyText: {
+      en: 'Nothing was due on these dates. Choose other dates.',
+      ru: 'В эти дни сдавать было нечего. Выберите другой период.',
+      kk: 'Бұл күндері чек-парақ болмаған. Басқа кезең таңдаңыз.',
+      zh: '所选日期没有应交的检查表，请换个日期。',
+    },
+    emptyFilterText: {
+      en: 'No checklist has this status on these dates.',
+      ru: 'За этот период нет чек-листов с таким статусом.',
+      kk: 'Бұл кезеңде мұндай мәртебелі чек-парақ жоқ.',
+      zh: '所选日期没有该状态的检查表。',
+    },
+  },
+} satisfies MessageCatalog;
 
-export const checklistErrorMessages = {} satisfies Record<ChecklistErrorCode, Translation>;
+export const checklistErrorMessages = {
+  run_already_sent: {
+    en: 'Already sent by {{name}}',
+    ru: 'Уже отправил(а) {{name}}',
+    kk: '{{name}} жіберіп қойған',
+    zh: '{{name}} 已提交',
+  },
+  run_not_scheduled: {
+    en: 'This checklist is no longer assigned for that day.',
+    ru: 'Этот чек-лист больше не назначен на тот день.',
+    kk: 'Бұл чек-парақ ол күнге енді тағайындалмаған.',
+    zh: '该检查表已不再安排在当天。',
+  },
+  run_period_closed: {
+    en: 'It is too late to send this day’s checklist.',
+    ru: 'Отправить чек-лист за этот день уже нельзя.',
+    kk: 'Бұл күннің чек-парағын енді жіберуге болмайды.',
+    zh: '已超过当天检查表的提交期限。',
+  },
+  run_incomplete: {
+    en: 'The checklist has changed. Answer the new items and send it again.',
+    ru: 'Чек-лист изменился. Ответьте на новые пункты и отправьте снова.',
+    kk: 'Чек-парақ өзгерді. Жаңа тармақтарға жауап беріп, қайта жіберіңіз.',
+    zh: '检查表已更改，请回答新增项目后重新发送。',
+  },
+  run_position_required: {
+    en: 'Sending needs an accurate position. Try by a window or the entrance.',
+    ru: 'Для отправки нужна точная геолокация. Подойдите к окну или входу.',
+    kk: 'Жіберу үшін нақты геолокация керек. Терезеге не есікке жақындаңыз.',
+    zh: '发送需要准确定位，请到窗边或门口再试。',
+  },
+  run_outside_radius: {
+    en: 'You were {{distanceMeters}} m from the site. Send it from there.',
+    ru: 'Вы были в {{distanceMeters}} м от объекта. Отправьте, находясь на месте.',
+    kk: 'Сіз нысаннан {{distanceMeters}} м жерде болдыңыз. Нысанда тұрып жіберіңіз.',
+    zh: '您当时距场所 {{distanceMeters}} 米，请到现场发送。',
+  },
+} satisfies Record<ChecklistErrorCode, Translation>;

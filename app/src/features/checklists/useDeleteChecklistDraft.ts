@@ -1,0 +1,19 @@
+import { getRunId, listAnswerPhotoIds } from '@kezek/domain';
+import { useCallback } from 'react';
+import { usePhotoUploader } from '../../common/photos/usePhotoUploader';
+import { useUpdateDraft } from '../../data/drafts/useDraft';
+import { CHECKLIST_DRAFT_KIND, type ChecklistDraft } from './checklistDraft';
+
+/** Returns a function that deletes a draft, then its photos' files. */
+export function useDeleteChecklistDraft(): (draft: ChecklistDraft) => Promise<void> {
+  const updateDraft = useUpdateDraft(CHECKLIST_DRAFT_KIND);
+  const { deleteLocalPhotos } = usePhotoUploader();
+
+  return useCallback(
+    async ({ checklistId, date, answers }) => {
+      await updateDraft(getRunId(checklistId, date), () => undefined);
+      deleteLocalPhotos(listAnswerPhotoIds(answers));
+    },
+    [updateDraft, deleteLocalPhotos],
+  );
+}
