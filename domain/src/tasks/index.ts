@@ -1,11 +1,3 @@
-import type { CommandContracts } from '../core';
-
-export const taskCommands = {} satisfies CommandContracts;
-export type TaskErrorCode = never;
-export type TaskNotificationParams = object;
-export interface Task {
-  id: string;
-}
-export interface TaskMirror {
-  id: string;
-}
+export * from './task';
+export * from './taskCommands';
+export * from './taskGroups';

@@ -1,1 +1,1 @@
-export { runCommand as runTaskCommand } from '../pipeline/runCommand';
+export { runTaskCommand } from './runTaskCommand';

@@ -1,7 +1,10 @@
-import type { ActionItem } from '../../common/ActionItem';
+import { TaskScreen } from './detail/TaskScreen';
+import { NewTaskScreen } from './newTask/NewTaskScreen';
+import { TasksScreen } from './TasksScreen';
 
-export const taskScreens = { Tasks: (): null => null };
-export const useTaskCaption = (): string | undefined => undefined;
-export const useTaskActionItems = (): ActionItem[] => [];
-export const taskNotificationPresenters = {};
-export const useTaskSync = (): void => undefined;
+export { taskNotificationPresenters } from './taskNotificationPresenters';
+export { useTaskActionItems } from './useTaskActionItems';
+export { useTaskCaption } from './useTaskCaption';
+export { useTaskSync } from './useTaskSync';
+
+export const taskScreens = { Tasks: TasksScreen, Task: TaskScreen, NewTask: NewTaskScreen };

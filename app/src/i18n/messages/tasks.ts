@@ -1,5 +1,200 @@
 import type { MessageCatalog, TaskErrorCode, Translation } from '@kezek/domain';
 
-export const taskMessages = {} satisfies MessageCatalog;
+export const taskMessages = {
+  title: { en: 'Task', ru: 'Задача', kk: 'Тапсырма', zh: '任务' },
+  captions: {
+    overdue: { en: '{{count}} overdue', ru: 'Просрочено: {{count}}', kk: '{{count}} кешікті', zh: '{{count}} 项逾期' },
+    today: { en: '{{count}} due today', ru: '{{count}} на сегодня', kk: 'Бүгінге {{count}}', zh: '今天 {{count}} 项' },
+    open: { en: '{{count}} to do', ru: 'Открыто: {{count}}', kk: '{{count}} ашық', zh: '{{count}} 项待办' },
+    none: { en: 'All done', ru: 'Всё сделано', kk: 'Бәрі дайын', zh: '全部完成' },
+    noAccess: { en: 'Not set up', ru: 'Не настроено', kk: 'Бапталмаған', zh: '未设置' },
+    unavailable: { en: 'Unavailable', ru: 'Недоступно', kk: 'Қолжетімсіз', zh: '暂不可用' },
+  },
+  groups: {
+    overdue: { en: 'Overdue', ru: 'Просрочено', kk: 'Мерзімі өтті', zh: '已逾期' },
+    today: { en: 'Due today', ru: 'На сегодня', kk: 'Бүгінге', zh: '今天到期' },
+    later: { en: 'Later', ru: 'Позже', kk: 'Кейінірек', zh: '以后' },
+    undated: { en: 'No date', ru: 'Без срока', kk: 'Мерзімсіз', zh: '无期限' },
+    finished: { en: 'Finished', ru: 'Выполнено', kk: 'Орындалды', zh: '已完成' },
+  },
+  statuses: {
+    open: { en: 'Not started', ru: 'Не начата', kk: 'Басталмаған', zh: '未开始' },
+    in_progress: { en: 'In progress', ru: 'В работе', kk: 'Орындалуда', zh: '进行中' },
+    finished: { en: 'Finished', ru: 'Выполнена', kk: 'Орындалды', zh: '已完成' },
+  },
+  priorities: {
+    low: { en: 'Low', ru: 'Низкий', kk: 'Төмен', zh: '低' },
+    normal: { en: 'Normal', ru: 'Обычный', kk: 'Қалыпты', zh: '普通' },
+    high: { en: 'High', ru: 'Высокий', kk: 'Жоғары', zh: '高' },
+  },
+  fields: {
+    title: { en: 'What needs doing', ru: 'Что нужно сделать', kk: 'Не істеу керек', zh: '要做什么' },
+    description: { en: 'Details', ru: 'Подробности', kk: 'Толығырақ', zh: '详细说明' },
+    dueDate: { en: 'Due', ru: 'Срок', kk: 'Мерзімі', zh: '截止日期' },
+    date: { en: 'Date', ru: 'Дата', kk: 'Күні', zh: '日期' },
+    priority: { en: 'Priority', ru: 'Приоритет', kk: 'Маңыздылығы', zh: '优先级' },
+    place: { en: 'Place', ru: 'Место', kk: 'Орны', zh: '地点' },
+    author: { en: 'From', ru: 'Автор', kk: 'Кімнен', zh: '发起人' },
+    assignee: { en: 'Assignee', ru: 'Исполнитель', kk: 'Орындаушы', zh: '负责人' },
+  },
+  start: { en: 'Start work', ru: 'Начать', kk: 'Бастау', zh: '开始处理' },
+  finish: { en: 'Finish', ru: 'Завершить', kk: 'Аяқтау', zh: '完成任务' },
+  finished: { en: 'Task finished', ru: 'Задача выполнена', kk: 'Тапсырма орындалды', zh: '任务已完成' },
+  assign: { en: 'Assign', ru: 'Поручить', kk: 'Тапсыру', zh: '指派' },
+  assigned: {
+    en: 'Assigned to {{name}}',
+    ru: 'Исполнитель: {{name}}',
+    kk: 'Орындаушы: {{name}}',
+    zh: '已指派给 {{name}}',
+  },
+  noAssigneesTitle: {
+    en: 'Nobody to assign it to',
+    ru: 'Некому поручить',
+    kk: 'Тапсыратын адам жоқ',
+    zh: '没有可指派的同事',
+  },
+  noAssigneesText: {
+    en: 'Colleagues appear here once an administrator links their accounts to the task service.',
+    ru: 'Коллеги появятся здесь, когда администратор привяжет их к сервису задач.',
+    kk: 'Әкімші әріптестерді тапсырма сервисіне байлағанда, олар осында шығады.',
+    zh: '管理员为同事关联任务系统账号后，他们会显示在这里。',
+  },
+  fileHint: {
+    en: 'Open this file in the task service',
+    ru: 'Файл можно открыть в сервисе задач',
+    kk: 'Файлды тапсырма сервисінен ашыңыз',
+    zh: '请在任务系统中打开此文件',
+  },
+  emptyTitle: { en: 'No tasks for you', ru: 'У вас нет задач', kk: 'Сізде тапсырма жоқ', zh: '您没有任务' },
+  emptyText: {
+    en: 'Tasks that are assigned to you appear here by themselves.',
+    ru: 'Порученные вам задачи появятся здесь сами.',
+    kk: 'Сізге берілген тапсырмалар осында өзі шығады.',
+    zh: '指派给您的任务会自动显示在这里。',
+  },
+  comments: {
+    title: { en: 'Comments', ru: 'Комментарии', kk: 'Пікірлер', zh: '评论' },
+    add: { en: 'Add a comment', ru: 'Написать комментарий', kk: 'Пікір жазу', zh: '写评论' },
+    addHint: { en: 'Text or photos', ru: 'Текст или фото', kk: 'Мәтін не фото', zh: '文字或照片' },
+    continueDraft: {
+      en: 'Continue your draft',
+      ru: 'Продолжить черновик',
+      kk: 'Жобаны жалғастыру',
+      zh: '继续编辑草稿',
+    },
+    field: { en: 'Comment', ru: 'Комментарий', kk: 'Пікір', zh: '评论内容' },
+    contentRequired: {
+      en: 'Write something or add a photo',
+      ru: 'Напишите текст или добавьте фото',
+      kk: 'Мәтін жазыңыз не фото қосыңыз',
+      zh: '请输入文字或添加照片',
+    },
+    sent: { en: 'Comment sent', ru: 'Комментарий отправлен', kk: 'Пікір жіберілді', zh: '评论已发送' },
+  },
+  newTask: {
+    title: { en: 'New task', ru: 'Новая задача', kk: 'Жаңа тапсырма', zh: '新任务' },
+    clear: { en: 'Clear the draft', ru: 'Очистить черновик', kk: 'Жобаны тазалау', zh: '清空草稿' },
+    created: { en: 'Task created', ru: 'Задача создана', kk: 'Тапсырма құрылды', zh: '任务已创建' },
+  },
+  drafts: {
+    saved: { en: 'Draft saved on this phone', ru: 'Черновик сохранён', kk: 'Жоба сақталды', zh: '草稿已保存在本机' },
+    sendLater: {
+      en: 'Send when online',
+      ru: 'Отправить, когда будет связь',
+      kk: 'Байланыс болғанда жіберу',
+      zh: '联网后发送',
+    },
+    sending: { en: 'Sending…', ru: 'Отправляется…', kk: 'Жіберілуде…', zh: '正在发送…' },
+    waiting: { en: 'Waiting to send', ru: 'Ждёт отправки', kk: 'Жіберуді күтуде', zh: '等待发送' },
+    refused: { en: 'Not sent', ru: 'Не отправлено', kk: 'Жіберілмеді', zh: '未发送' },
+    editBlocked: {
+      en: 'Send your other draft first',
+      ru: 'Сначала отправьте другой черновик',
+      kk: 'Алдымен басқа жобаны жіберіңіз',
+      zh: '请先发送另一份草稿',
+    },
+  },
+  copyAge: {
+    en: 'Showing the copy from {{duration}} ago',
+    ru: 'Данные получены {{duration}} назад',
+    kk: '{{duration}} бұрынғы деректер',
+    zh: '显示的是 {{duration}}前的数据',
+  },
+  syncHelp: {
+    task_service_not_connected: {
+      en: 'Tasks come from your company’s task service. Ask your administrator to have it connected.',
+      ru: 'Задачи приходят из сервиса задач вашей компании. Попросите администратора подключить его.',
+      kk: 'Тапсырмалар компанияның сервисінен келеді. Оны қосуды әкімшіден сұраңыз.',
+      zh: '任务来自公司的任务系统，请联系管理员接入。',
+    },
+    task_account_not_linked: {
+      en: 'Ask your administrator to add your task service login to your profile.',
+      ru: 'Попросите администратора указать в вашем профиле логин от сервиса задач.',
+      kk: 'Әкімшіден профиліңізге тапсырма сервисіндегі логинді қосуды сұраңыз.',
+      zh: '请管理员在您的资料中填写任务系统的登录名。',
+    },
+    task_project_forbidden: {
+      en: 'Ask your administrator to add you to the project in the task service.',
+      ru: 'Попросите администратора добавить вас в проект в сервисе задач.',
+      kk: 'Әкімшіден сізді тапсырма сервисіндегі жобаға қосуды сұраңыз.',
+      zh: '请管理员在任务系统中把您加入项目。',
+    },
+    task_service_unavailable: {
+      en: 'Your tasks will appear as soon as it is back.',
+      ru: 'Задачи появятся, как только он заработает.',
+      kk: 'Сервис іске қосылғанда тапсырмалар шығады.',
+      zh: '系统恢复后会自动显示您的任务。',
+    },
+  },
+  assignedToYou: {
+    en: 'A new task for you',
+    ru: 'Вам поручена задача',
+    kk: 'Сізге жаңа тапсырма',
+    zh: '您有一项新任务',
+  },
+} satisfies MessageCatalog;
 
-export const taskErrorMessages = {} satisfies Record<TaskErrorCode, Translation>;
+export const taskErrorMessages = {
+  task_service_not_connected: {
+    en: 'Task service not connected',
+    ru: 'Сервис задач не подключён',
+    kk: 'Тапсырма сервисі қосылмаған',
+    zh: '尚未接入任务系统',
+  },
+  task_account_not_linked: {
+    en: 'Account not linked',
+    ru: 'Аккаунт не привязан',
+    kk: 'Аккаунт байланбаған',
+    zh: '账号未关联',
+  },
+  task_project_forbidden: {
+    en: 'No access to tasks',
+    ru: 'Нет доступа к задачам',
+    kk: 'Тапсырмаларға рұқсат жоқ',
+    zh: '没有任务访问权限',
+  },
+  task_service_unavailable: {
+    en: 'The task service is not responding',
+    ru: 'Сервис задач не отвечает',
+    kk: 'Тапсырма сервисі жауап бермейді',
+    zh: '任务系统没有响应',
+  },
+  task_change_refused: {
+    en: 'The task service does not let you do this',
+    ru: 'В сервисе задач у вас нет на это прав',
+    kk: 'Тапсырма сервисінде бұған құқығыңыз жоқ',
+    zh: '您在任务系统中没有此权限',
+  },
+  task_input_rejected: {
+    en: 'The task service did not accept this. It may require a field that only its own site has.',
+    ru: 'Сервис задач не принял данные. Возможно, нужно заполнить поле на его сайте.',
+    kk: 'Тапсырма сервисі қабылдамады. Оның сайтында бір өрісті толтыру керек болуы мүмкін.',
+    zh: '任务系统未接受，可能需要在其网页上填写其他字段。',
+  },
+  task_assignee_unavailable: {
+    en: 'Tasks cannot be assigned to this person',
+    ru: 'Этому сотруднику нельзя поручать задачи',
+    kk: 'Бұл қызметкерге тапсырма беруге болмайды',
+    zh: '无法把任务指派给此人',
+  },
+} satisfies Record<TaskErrorCode, Translation>;
