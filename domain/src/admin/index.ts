@@ -1,4 +1,9 @@
-import type { CommandContracts } from '../core';
-
-export const adminCommands = {} satisfies CommandContracts;
-export type AdminErrorCode = 'phone_in_use';
+export * from './adminCollections';
+export * from './adminCommands';
+export * from './adminErrorCode';
+export * from './assignableRoles';
+export * from './countrySchema';
+export * from './guestPage';
+export * from './priceInput';
+export * from './shiftPlanning';
+export * from './timesheet';
