@@ -1,3 +1,5 @@
+import { writeStoredValue } from '@kezek/app/src/data/storedValues';
+import { DAY_MS } from '@kezek/domain';
 import { waitFor } from '@testing-library/react-native';
 import { firestore } from '../../dev/fixtures/emulatorFirestore';
 import { createPosition, RESTAURANT_SITE } from '../../dev/fixtures/positions';
@@ -26,6 +28,8 @@ async function restartAndReopenChecklist(phone) {
   await phone.restart();
   await phone.pressControl(/^Closing the hall/);
 }
+
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 test('restores 5 answers and 2 photos after the app is killed', async () => {
   const boolItems = ['A', 'B', 'C', 'D'].map((id) => ({ id, type: 'bool', text: id }));
@@ -150,4 +154,34 @@ test("completes the draft's own day as late when the business day changes before
   expect(await phone.screen.findByText('Sent late')).toBeOnTheScreen();
   await phone.pressControl('Back');
   expect(await phone.screen.findByText('0 of 1 sent')).toBeOnTheScreen();
+});
+
+test("lists the new day's checklist beside yesterday's draft on a day that starts offline", async () => {
+  const { phone } = await createOpenChecklistFixture();
+  await phone.pressControl('Yes: Tables are wiped');
+  await phone.waitUntilCached('"lastSection":"Checklists"');
+  await phone.waitUntilCached('Tables are wiped');
+  await phone.waitUntilCached('radiusM');
+  phone.disconnect();
+  await phone.kill();
+
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + DAY_MS);
+  phone.launch();
+
+  expect(await phone.screen.findByText('Unsent drafts')).toBeOnTheScreen();
+  expect(phone.screen.getByText(/^Due \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('deletes the file of a photo that is in no stored draft when a session starts', async () => {
+  const { employee } = await createChecklistFixture();
+
+  const phone = await launchApp(employee, ({ photos, storage }) => {
+    photos.fileUrisByPhotoId.set('orphan', 'file:///orphan.jpg');
+    void writeStoredValue(storage, `kezek/employees/${employee.id}/drafts/photo/orphan`, {
+      isInStoredDraft: false,
+      uploadedAt: null,
+    });
+  });
+
+  await waitFor(() => expect(phone.fakes.photos.fileUrisByPhotoId.size).toBe(0));
 });

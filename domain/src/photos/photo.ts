@@ -16,7 +16,7 @@ export type PhotoErrorCode = 'photo_not_jpeg' | 'photo_not_uploaded' | 'photo_un
 
 export const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT);
 
-export interface ImageSize {
+interface ImageSize {
   width: number;
   height: number;
 }

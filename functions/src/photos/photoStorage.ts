@@ -17,7 +17,7 @@ const CHUNK_BYTES = 1_000_000;
 const JPEG_SIGNATURE_HEX = 'ffd8ff';
 const MAX_DELETIONS_PER_UPLOAD = 3;
 
-export type PhotoScope = Pick<BusinessContext, 'firestore' | 'business'>;
+type PhotoScope = Pick<BusinessContext, 'firestore' | 'business'>;
 type PhotoWriteContext = PhotoScope & Pick<BusinessContext, 'transaction' | 'nowMs'>;
 
 export interface StoredPhoto extends PhotoAccess {

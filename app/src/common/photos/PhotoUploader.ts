@@ -13,7 +13,7 @@ import type { DraftKind } from '../../data/drafts/DraftStore';
 import type { Account } from '../../data/session/openAccount';
 import type { Services } from '../../services/Services';
 import { getAuthorizationHeader } from './getAuthorizationHeader';
-import { putJpeg } from './putJpeg';
+import { uploadJpeg } from './uploadJpeg';
 
 /** An older upload is repeated, so that it cannot expire between this check and the command that attaches it. */
 const MAX_UPLOAD_AGE_MS = UNATTACHED_PHOTO_TTL_MS / 2;
@@ -110,6 +110,6 @@ export class PhotoUploader {
     });
     const authorization = await getAuthorizationHeader(firebase.auth, this.account.initialSession.employee.id);
 
-    await putJpeg({ url: firebase.httpBaseUrl + getPhotoPath(photoId, variant), authorization, bytes, onProgress });
+    await uploadJpeg({ url: firebase.httpBaseUrl + getPhotoPath(photoId, variant), authorization, bytes, onProgress });
   }
 }

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { usePhotoUploader } from '../../common/photos/usePhotoUploader';
 import { toCommandError } from '../../data/commands/toCommandError';
 import { useIsOnline } from '../../data/connectivity/ConnectivityProvider';
-import { useDrafts, useUpdateDraft } from '../../data/drafts/useDraft';
+import { useUpdateDraft } from '../../data/drafts/useDraft';
 import { useAccount, useHasPermission } from '../../data/session/sessionContexts';
 import { formatError } from '../../i18n/formatError';
 import { useServices } from '../../services/Services';
 import { showToast } from '../../services/showToast';
 import { CHECKLIST_DRAFT_KIND, type ChecklistDraft } from './checklistDraft';
+import { useChecklistDrafts } from './useChecklistDrafts';
 import { useDeleteChecklistDraft } from './useDeleteChecklistDraft';
 
 const RETRY_INTERVAL_MS = 10_000;
@@ -29,7 +30,7 @@ export function useChecklistReplay(): void {
   const deleteDraft = useDeleteChecklistDraft();
   const isOnline = useIsOnline();
   const canFill = useHasPermission('checklists.fill');
-  const drafts = Object.values(useDrafts(CHECKLIST_DRAFT_KIND));
+  const drafts = useChecklistDrafts((draft) => draft.queuedSend !== null);
   const pendingCommandIdsRef = useRef(new Set<string>());
 
   async function recordRefusal({ checklistId, date, title }: ChecklistDraft, error: CommandError): Promise<void> {

@@ -4,7 +4,7 @@ import { usePhotoUploader } from '../../common/photos/usePhotoUploader';
 import { useUpdateDraft } from '../../data/drafts/useDraft';
 import { CHECKLIST_DRAFT_KIND, type ChecklistDraft } from './checklistDraft';
 
-/** Returns a function that deletes a draft, then its photos' files. */
+/** The files are deleted last, so a stored draft never names a missing photo. */
 export function useDeleteChecklistDraft(): (draft: ChecklistDraft) => Promise<void> {
   const updateDraft = useUpdateDraft(CHECKLIST_DRAFT_KIND);
   const { deleteLocalPhotos } = usePhotoUploader();

@@ -25,7 +25,7 @@ function sendRequest({ url, authorization, bytes, onProgress }: JpegUpload): Pro
   });
 }
 
-export async function putJpeg(upload: JpegUpload): Promise<void> {
+export async function uploadJpeg(upload: JpegUpload): Promise<void> {
   // A Wi-Fi login page answers 200 with HTML, which fails here.
   const { error } = JSON.parse(await sendRequest(upload)) as { error?: SerializedError };
   if (error) throw new CommandError(error.code, error.message, error.params);
