@@ -81,10 +81,18 @@ export function isOutcomeUnknown({ code }: CommandError): boolean {
   return code === 'no_connection' || code === 'timeout' || code === 'internal';
 }
 
+/** Text cut in the middle of an emoji is not valid Unicode, and Firestore fails the write that holds it. */
+function replaceLoneSurrogates(value: unknown): unknown {
+  if (typeof value === 'string') return value.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+  if (Array.isArray(value)) return value.map(replaceLoneSurrogates);
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, replaceLoneSurrogates(child)]));
+}
+
 /** Parses `input`, or throws a CommandError that names the first invalid field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
-  if (result.success) return result.data;
+  if (result.success) return replaceLoneSurrogates(result.data) as z.output<Schema>;
 
   const [issue] = result.error.issues;
   const field = issue?.path.join('.') || 'input';

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackgroundGradient } from '../components/BackgroundGradient';
 import { layoutStyles } from '../components/layoutStyles';
 import { ScreenHeader, type ScreenHeaderProps } from '../components/ScreenHeader';
-import { GAP, GUTTER } from '../theme/theme';
+import { GAP, GUTTER, useTheme } from '../theme/theme';
 import { OfflineBanner } from './OfflineBanner';
 
 export const TAB_BAR_HEIGHT = 62;
@@ -26,6 +27,7 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
 /** The frame of every screen: background, safe areas, offline banner, header, and keyboard avoidance. */
 export function Screen({ toolbar, footer, children, ...headerProps }: ScreenProps): ReactNode {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = Math.max(insets.bottom, GUTTER);
@@ -42,6 +44,13 @@ export function Screen({ toolbar, footer, children, ...headerProps }: ScreenProp
       <View style={layoutStyles.fill}>
         <BottomPaddingContext value={contentBottomPadding}>{children}</BottomPaddingContext>
       </View>
+      {isTab && (
+        <LinearGradient
+          colors={[`${colors.background}00`, colors.background]}
+          locations={[0, 0.45]}
+          style={[styles.tabBarBackdrop, { height: contentBottomPadding }]}
+        />
+      )}
       {footer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
@@ -64,5 +73,6 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactNode 
 const styles = StyleSheet.create({
   top: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GAP },
   content: { flexGrow: 1, gap: GAP },
+  tabBarBackdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   footer: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: GAP },
 });

@@ -5,6 +5,7 @@ import { IconButton } from './IconButton';
 import { ChevronLeftIcon } from './icons';
 import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /** The width of a title character, and of what surrounds the title, in points. */
 const TITLE_CHARACTER_WIDTH = 15;
@@ -23,7 +24,8 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, onBack, leading, actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const isLongTitle = title.length * TITLE_CHARACTER_WIDTH > width - HEADER_CONTROLS_WIDTH;
+  const isCrowded = useIsNarrowScreen() && Boolean(actions);
+  const isLongTitle = isCrowded || title.length * TITLE_CHARACTER_WIDTH > width - HEADER_CONTROLS_WIDTH;
 
   return (
     <View style={styles.header}>

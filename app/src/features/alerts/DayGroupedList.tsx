@@ -1,11 +1,10 @@
 import { createSearchIndex, getCalendarDate } from '@kezek/domain';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadMoreButton } from '../../common/LoadMoreButton';
 import { QueryList } from '../../common/QueryList';
-import { Button } from '../../components/Button';
 import { NoSearchResults } from '../../components/EmptyState';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useOfflineReason } from '../../data/connectivity/ConnectivityProvider';
 import { combineQueries } from '../../data/queries/combineQueries';
 import type { PagedLiveQuery } from '../../data/queries/usePagedLiveQuery';
 import { useSession } from '../../data/session/sessionContexts';
@@ -50,7 +49,6 @@ export function DayGroupedList<Item extends DatedItem>({
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { timezone } = useSession().business;
-  const offlineReason = useOfflineReason();
   const isSearching = searchQuery.trim() !== '';
 
   const searchEntries = useMemo(() => {
@@ -58,16 +56,9 @@ export function DayGroupedList<Item extends DatedItem>({
     return createSearchIndex(entries, ({ item }) => getSearchText(item));
   }, [query.data, timezone, getSearchText]);
 
-  const loadMoreButton = query.hasMore ? (
-    <Button
-      label={t(isSearching ? 'alerts.searchOlder' : 'alerts.showOlder')}
-      variant="surface"
-      size="compact"
-      isLoading={query.isLoadingMore}
-      disabledReason={offlineReason}
-      onPress={query.loadMore}
-    />
-  ) : undefined;
+  const loadMoreButton = (
+    <LoadMoreButton query={query} label={t(isSearching ? 'alerts.searchOlder' : 'alerts.showOlder')} />
+  );
 
   return (
     <QueryList

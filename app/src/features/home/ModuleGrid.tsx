@@ -4,12 +4,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Reveal } from '../../components/Reveal';
 import { useUnreadNotifications } from '../../data/useUnreadNotifications';
 import { GAP } from '../../theme/theme';
-import { ModuleTile } from './ModuleTile';
+import { ModuleTile, type TileSize } from './ModuleTile';
 
 /** The screen width, divided by the text scale, below which three labels no longer fit side by side. */
 const MIN_THREE_COLUMN_WIDTH = 300;
 
-/** Splits into rows of nearly equal length, so that four tiles are 2 + 2 and not 3 + 1. */
+/** Splits into rows of nearly equal length, so that seven tiles are 3 + 2 + 2 and not 3 + 3 + 1. */
 function splitIntoRows(modules: ModuleName[], maxColumnCount: number): ModuleName[][] {
   if (modules.length === 0) return [];
 
@@ -18,10 +18,16 @@ function splitIntoRows(modules: ModuleName[], maxColumnCount: number): ModuleNam
   return [modules.slice(0, columnCount), ...splitIntoRows(modules.slice(columnCount), maxColumnCount)];
 }
 
+function getTileSize(moduleCount: number): TileSize {
+  if (moduleCount === 1) return 'large';
+  return moduleCount <= 4 ? 'medium' : 'small';
+}
+
 export function ModuleGrid({ modules }: { modules: ModuleName[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const unreadNotifications = useUnreadNotifications().data ?? [];
-  const rows = splitIntoRows(modules, width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3);
+  const size = getTileSize(modules.length);
+  const rows = splitIntoRows(modules, size === 'small' && width / fontScale >= MIN_THREE_COLUMN_WIDTH ? 3 : 2);
 
   return rows.map((row, rowIndex) => (
     <Reveal key={rowIndex} index={rowIndex + 2} style={styles.row}>
@@ -29,7 +35,7 @@ export function ModuleGrid({ modules }: { modules: ModuleName[] }): ReactNode {
         <ModuleTile
           key={moduleName}
           moduleName={moduleName}
-          isFullWidth={row.length === 1}
+          size={size}
           unreadCount={unreadNotifications.filter((notification) => notification.module === moduleName).length}
         />
       ))}

@@ -6,12 +6,10 @@ import { View } from 'react-native';
 import { MODULE_ICONS, openModule } from '../../common/modules';
 import { Badge } from '../../components/Badge';
 import { IconContainer } from '../../components/IconContainer';
-import { ChevronRightIcon } from '../../components/icons';
-import { layoutStyles } from '../../components/layoutStyles';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
-import { createStylesHook, RADIUS, useTheme } from '../../theme/theme';
+import { createStylesHook, RADIUS } from '../../theme/theme';
 import { useBookingCaption } from '../bookings';
 import { useCallCaption } from '../calls';
 import { useChecklistCaption } from '../checklists';
@@ -35,15 +33,23 @@ const CAPTION_HOOKS: Record<ModuleName, () => string | undefined> = {
   tasks: useTaskCaption,
 };
 
+/** The fewer the modules, the larger their tiles. */
+const TILE_METRICS = {
+  small: { iconSize: 40, paddingVertical: 11, titleVariant: 'bodyStrong', captionVariant: 'small' },
+  medium: { iconSize: 56, paddingVertical: 22, titleVariant: 'heading', captionVariant: 'caption' },
+  large: { iconSize: 88, paddingVertical: 48, titleVariant: 'title', captionVariant: 'body' },
+} as const;
+
+export type TileSize = keyof typeof TILE_METRICS;
+
 interface ModuleTileProps {
   moduleName: ModuleName;
   unreadCount: number;
-  isFullWidth: boolean;
+  size: TileSize;
 }
 
-export function ModuleTile({ moduleName, unreadCount, isFullWidth }: ModuleTileProps): ReactNode {
+export function ModuleTile({ moduleName, unreadCount, size }: ModuleTileProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
@@ -51,6 +57,7 @@ export function ModuleTile({ moduleName, unreadCount, isFullWidth }: ModuleTileP
   const caption = useCaption();
   const title = t(`modules.${moduleName}`);
   const hint = [caption, unreadCount > 0 && t('common.unreadCount', { count: unreadCount })].filter(Boolean).join(', ');
+  const { iconSize, paddingVertical, titleVariant, captionVariant } = TILE_METRICS[size];
 
   return (
     <ScalePressable
@@ -58,24 +65,23 @@ export function ModuleTile({ moduleName, unreadCount, isFullWidth }: ModuleTileP
       aria-label={title}
       accessibilityHint={hint}
       onPress={() => openModule(navigation, moduleName)}
-      style={[styles.tile, isFullWidth && styles.fullWidthTile]}
+      style={[styles.tile, { paddingVertical, gap: iconSize / 6 }]}
     >
-      <IconContainer icon={MODULE_ICONS[moduleName]} size={isFullWidth ? 60 : 40} />
-      <View style={isFullWidth ? layoutStyles.fill : styles.centeredTexts}>
+      <IconContainer icon={MODULE_ICONS[moduleName]} size={iconSize} />
+      <View style={styles.texts}>
         <Text
-          variant={isFullWidth ? 'headingLarge' : 'bodyStrong'}
-          isCentered={!isFullWidth}
+          variant={titleVariant}
+          isCentered
           numberOfLines={1}
-          style={!isFullWidth && { fontSize: isNarrowScreen ? 13 : 14 }}
+          style={size === 'small' && { fontSize: isNarrowScreen ? 13 : 14 }}
         >
           {title}
         </Text>
-        <Text variant={isFullWidth ? 'body' : 'small'} tone="neutral" isCentered={!isFullWidth} numberOfLines={2}>
+        <Text variant={captionVariant} tone="neutral" isCentered numberOfLines={2}>
           {caption ?? '…'}
         </Text>
       </View>
-      <Badge count={unreadCount} style={!isFullWidth && styles.cornerBadge} />
-      {isFullWidth && <ChevronRightIcon size={20} color={colors.textSecondary} />}
+      <Badge count={unreadCount} style={size === 'small' ? styles.smallBadge : styles.badge} />
     </ScalePressable>
   );
 }
@@ -84,13 +90,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   tile: {
     flex: 1,
     alignItems: 'center',
-    gap: 7,
-    paddingVertical: 11,
     paddingHorizontal: 4,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  fullWidthTile: { flexDirection: 'row', gap: 14, paddingVertical: 20, paddingHorizontal: 16 },
-  centeredTexts: { alignSelf: 'stretch' },
-  cornerBadge: { position: 'absolute', top: 8, right: 8 },
+  texts: { alignSelf: 'stretch' },
+  smallBadge: { position: 'absolute', top: 8, right: 8 },
+  badge: { position: 'absolute', top: 14, right: 14 },
 }));
