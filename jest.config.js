@@ -38,7 +38,7 @@ module.exports = {
       displayName: 'server',
       testMatch: [
         '<rootDir>/{domain,functions,web,dev}/**/*.test.ts',
-        '<rootDir>/tests/{rules,api,contract}/**/*.test.ts',
+        '<rootDir>/tests/{rules,api,contract,deployment}/**/*.test.ts',
       ],
       transform: { '\\.tsx?$': '@swc/jest' },
       setupFilesAfterEnv: ['<rootDir>/tests/support/setUpServerTests.ts'],

@@ -1,5 +1,6 @@
 import { defineConfig, type Project } from '@playwright/test';
 import which from 'which';
+import { DEMO_REDMINE_URL } from './dev/redmine/demoAddress';
 
 const PREVIEW_PORT = 8083;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
@@ -29,11 +30,14 @@ export default defineConfig({
     { name: 'e2e', testDir: 'tests/e2e' },
     ...SCREENSHOT_VARIANTS.map((variant) => ({ ...variant, testDir: 'tests/screenshots' })),
   ],
-  webServer: {
-    command: `expo start dev/preview --no-dev --port ${PREVIEW_PORT}`,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    url: PREVIEW_URL,
-    reuseExistingServer: true,
-    timeout: 120_000,
-  },
+  webServer: [
+    { command: 'tsx dev/redmine/main.ts', url: DEMO_REDMINE_URL, reuseExistingServer: true },
+    {
+      command: `expo start dev/preview --no-dev --port ${PREVIEW_PORT}`,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      url: PREVIEW_URL,
+      reuseExistingServer: true,
+      timeout: 120_000,
+    },
+  ],
 });

@@ -12,7 +12,7 @@ export class FakePushGateway extends FakePermission implements PushGateway {
   private launchMessage: PushMessage | null = null;
 
   async register(): Promise<string> {
-    return 'fake-installation';
+    return 'fake-installation-id';
   }
 
   async unregister(): Promise<void> {

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@kezek/domain';
 import { waitFor } from '@testing-library/react-native';
 import { createTestBusiness } from '../../dev/fixtures/TestBusiness';
+import { buildArrival, buildWorkPeriod } from '../../dev/fixtures/timeRecords';
 import { addGuestCall } from '../support/guestCalls';
 import { launchApp } from '../support/TestPhone';
 
@@ -147,6 +148,21 @@ describe('the Alerts list', () => {
       interval: 500,
     });
   });
+});
+
+test('filters the time marks in History by kind', async () => {
+  const business = await createTestBusiness({ enabledModules: ['time'] });
+  const employee = await business.addEmployee();
+  const arrival = buildArrival(business, employee, Date.parse('2026-12-01T09:00+05:00'));
+  await business.setDocuments('timeMarks', buildWorkPeriod(arrival, Date.parse('2026-12-01T18:30+05:00')));
+  const phone = await launchApp(employee);
+  await phone.pressControl('Alerts');
+  await phone.pressControl('History');
+  await phone.screen.findByText('09:00');
+
+  await phone.pressControl('Departures');
+
+  expect(await phone.screen.findByText(/^\d\d:\d\d$/)).toHaveTextContent('18:30');
 });
 
 describe('notification settings', () => {
