@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="/logo.svg" />
+    <title>Kezek</title>
+  </head>
+  <body>
+    <script type="module" src="../../web/src/guest/main.tsx"></script>
+  </body>
+</html>

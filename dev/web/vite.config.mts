@@ -1,0 +1,3 @@
+import { createBuildConfig } from '../../web/createBuildConfig.mts';
+
+export default createBuildConfig(import.meta.dirname);
