@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@kezek/domain';
 import { cookOrder } from '../../dev/fixtures/cookOrder';
 import { DELIVERY_REQUESTS } from '../../dev/seed/deliveryRequests';
-import { seedSalesHistory } from '../../dev/seed/seedSalesHistory';
+import { seedPastSales } from '../../dev/seed/seedSalesHistory';
 import type { RouteRequest, Scenario } from './Scenario';
 
 const CREATE_REQUEST: RouteRequest = { method: 'post', path: '/deliveries', input: DELIVERY_REQUESTS.dostyk };
@@ -42,6 +42,6 @@ export const deliveryScenario: Scenario = {
     }));
 
     await context.business.setDocuments('deliveries', deliveries);
-    await seedSalesHistory(context, 365);
+    await seedPastSales(context, 365);
   },
 };

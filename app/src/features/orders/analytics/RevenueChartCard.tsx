@@ -14,29 +14,37 @@ import { CARD_PADDING, GUTTER, useTheme } from '../../../theme/theme';
 const CHART_HEIGHT = 110;
 const BAR_WIDTH_RATIO = 0.7;
 
-/** Revenue by period. A tap on a bar or an arrow selects the period whose figures are shown. */
-export function RevenueChartCard({ periods }: Pick<SalesReport, 'periods'>): ReactNode {
+/** Revenue over two or more periods. A tap on a bar or an arrow selects the period whose figures are shown. */
+export function RevenueChartCard({ report: { periods, periodUnit } }: { report: SalesReport }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const formatters = useFormatters();
+  const { formatDate, formatDateRange, formatMoney } = useFormatters();
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * (GUTTER + CARD_PADDING));
   const [selectedIndex, setSelectedIndex] = useState(periods.length - 1);
   const selectedPeriod = periods[selectedIndex];
   if (!selectedPeriod) return null;
 
-  const periodWidth = width / periods.length;
-  const barWidth = periodWidth * BAR_WIDTH_RATIO;
+  const { startDate } = selectedPeriod;
+  const periodName =
+    periodUnit === 'day'
+      ? `${formatDate(startDate, 'weekdayShort')}, ${formatDate(startDate, 'short')}`
+      : formatDateRange(selectedPeriod);
+  const barWidth = (width * BAR_WIDTH_RATIO) / periods.length;
+  const barSpacing = (width * (1 - BAR_WIDTH_RATIO)) / (periods.length - 1);
   const axisDates = [periods[0]?.startDate, periods.at(-1)?.endDate].filter((date) => date !== undefined);
 
   return (
     <Card>
       <View style={layoutStyles.row}>
         <View aria-live="polite" style={layoutStyles.fill}>
-          <Text variant="heading" isTabular>
-            {formatters.formatMoney(selectedPeriod.revenue)}
+          <Text variant="label" tone="neutral">
+            {t(`analytics.periodUnits.${periodUnit}`)}
+          </Text>
+          <Text variant="headingLarge" isTabular>
+            {formatMoney(selectedPeriod.revenue)}
           </Text>
           <Text variant="caption" tone="neutral">
-            {`${formatters.formatDateRange(selectedPeriod)} · ${t('analytics.billCount', { count: selectedPeriod.billCount })}`}
+            {`${periodName} · ${t('analytics.billCount', { count: selectedPeriod.billCount })}`}
           </Text>
         </View>
         <IconButton
@@ -58,17 +66,21 @@ export function RevenueChartCard({ periods }: Pick<SalesReport, 'periods'>): Rea
         <BarChart
           data={periods.map(({ revenue }, index) => ({
             value: revenue,
-            frontColor: index === selectedIndex ? colors.brand : colors.backgroundGradient,
             onPress: () => setSelectedIndex(index),
           }))}
           maxValue={Math.max(1, ...periods.map(({ revenue }) => revenue))}
           width={width}
           height={CHART_HEIGHT}
           barWidth={barWidth}
-          spacing={periodWidth - barWidth}
-          initialSpacing={(periodWidth - barWidth) / 2}
+          spacing={barSpacing}
+          initialSpacing={0}
           endSpacing={0}
           barBorderRadius={Math.min(barWidth / 2, 8)}
+          minHeight={3}
+          frontColor={colors.brand}
+          highlightEnabled
+          highlightedBarIndex={selectedIndex}
+          lowlightOpacity={0.5}
           activeOpacity={0.7}
           xAxisLabelsHeight={0}
           xAxisThickness={0}
@@ -81,7 +93,7 @@ export function RevenueChartCard({ periods }: Pick<SalesReport, 'periods'>): Rea
         <View style={layoutStyles.spacedRow}>
           {axisDates.map((date) => (
             <Text key={date} variant="small" tone="neutral">
-              {formatters.formatDate(date, 'short')}
+              {formatDate(date, 'short')}
             </Text>
           ))}
         </View>

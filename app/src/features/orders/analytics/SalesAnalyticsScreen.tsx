@@ -6,7 +6,6 @@ import { QueryList } from '../../../common/QueryList';
 import { Screen } from '../../../common/Screen';
 import { EmptyState } from '../../../components/EmptyState';
 import { ChartIcon } from '../../../components/icons';
-import { SectionTitle } from '../../../components/SectionTitle';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { combineQueries } from '../../../data/queries/combineQueries';
 import { useFormatters } from '../../../data/useFormatters';
@@ -32,12 +31,7 @@ export function SalesAnalyticsScreen(): ReactNode {
     return (
       <>
         <SalesTotalsCard report={report} />
-        {report.periods.length > 1 && (
-          <>
-            <SectionTitle>{t(`analytics.periodUnits.${report.periodUnit}`)}</SectionTitle>
-            <RevenueChartCard key={`${range.startDate}/${range.endDate}`} periods={report.periods} />
-          </>
-        )}
+        {report.periods.length > 1 && <RevenueChartCard key={`${range.startDate}/${range.endDate}`} report={report} />}
         <SegmentedControl
           options={SALES_DIMENSIONS.map((value) => ({ value, label: t(`analytics.dimensions.${value}`) }))}
           value={dimension}

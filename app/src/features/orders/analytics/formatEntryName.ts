@@ -1,7 +1,8 @@
 import { DELIVERY_SALES_KEY, type RankedSalesEntry, type SalesDimension } from '@kezek/domain';
 import type { TFunction } from 'i18next';
+import { formatTableName } from '../orderText';
 
 export function formatEntryName(t: TFunction, dimension: SalesDimension, { id, name }: RankedSalesEntry): string {
   if (dimension !== 'tables') return name;
-  return id === DELIVERY_SALES_KEY ? t('kitchen.sections.deliveries') : t('calls.table', { label: name });
+  return formatTableName(t, id === DELIVERY_SALES_KEY ? null : name);
 }

@@ -12,14 +12,14 @@ import { KitchenColumn } from './KitchenColumn';
 import { KitchenTicketCard } from './KitchenTicketCard';
 import { useKitchenBoard } from './useKitchenBoard';
 import { useKitchenOrders } from './useKitchenOrders';
-import { usePausedOrders } from './usePausedOrders';
+import { usePausedList } from './usePausedList';
 
 /** The New and Cooking columns of one station, or of all with a null `stationId`. */
 export function KitchenBoard({ stationId }: { stationId: string | null }): ReactNode {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
   const kitchenOrders = useKitchenOrders();
-  const { orders, pressedItemIds, handleItemPress } = usePausedOrders(kitchenOrders.data);
+  const { items: orders, pressedIds, handlePress } = usePausedList(kitchenOrders.data);
   const board = useKitchenBoard(orders, stationId);
   const stoppedDishes = useStoppedDishes().data;
   const stoppedDishIds = useMemo(() => new Set(stoppedDishes?.map(({ id }) => id)), [stoppedDishes]);
@@ -44,8 +44,8 @@ export function KitchenBoard({ stationId }: { stationId: string | null }): React
               {...ticket}
               stage={stage}
               stoppedDishIds={stoppedDishIds}
-              pressedItemIds={pressedItemIds[ticket.id]}
-              onItemPress={handleItemPress}
+              pressedItemIds={pressedIds.filter((id) => ticket.items.some((item) => item.id === id))}
+              onItemPress={handlePress}
             />
           )}
         />

@@ -20,7 +20,7 @@ interface KitchenItemButtonProps {
   stage: KitchenStage;
   isStopped: boolean;
   isPressed: boolean;
-  onPress: (orderId: string, itemId: string) => void;
+  onPress: (itemId: string) => void;
 }
 
 function listItemDetails(t: TFunction, item: OrderItem, isStopped: boolean): { tone: Tone; text: string }[] {
@@ -50,7 +50,7 @@ export const KitchenItemButton = memo(function KitchenItemButton(props: KitchenI
   const details = listItemDetails(t, item, props.isStopped);
 
   function handlePress(): void {
-    props.onPress(orderId, item.id);
+    props.onPress(item.id);
     advanceItem();
   }
 
@@ -63,7 +63,7 @@ export const KitchenItemButton = memo(function KitchenItemButton(props: KitchenI
       onPress={handlePress}
       style={[styles.item, isVoided && styles.voidedItem, isAdvancing && styles.advancingItem]}
     >
-      <Text variant="bodyStrong" style={isVoided && styles.voidedName}>
+      <Text variant="bodyStrong" tone={isOnline ? undefined : 'neutral'} style={isVoided && styles.voidedName}>
         {dish}
       </Text>
       {details.map(({ tone, text }) => (

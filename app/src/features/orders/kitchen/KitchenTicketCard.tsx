@@ -17,17 +17,22 @@ const DANGER_AGE_MINUTES = 20;
 interface KitchenTicketCardProps extends KitchenTicket {
   stage: KitchenStage;
   stoppedDishIds: ReadonlySet<string>;
-  pressedItemIds: string[] | undefined;
-  onItemPress: (orderId: string, itemId: string) => void;
+  pressedItemIds: string[];
+  onItemPress: (itemId: string) => void;
 }
 
-/** Tickets are rebuilt on every snapshot, so `items` is compared by its elements. */
+/** Tickets are rebuilt on every snapshot, so their arrays are compared by element. */
 function arePropsEqual(previous: KitchenTicketCardProps, next: KitchenTicketCardProps): boolean {
-  return shallow(previous.items, next.items) && shallow(previous, { ...next, items: previous.items });
+  const { items, pressedItemIds } = previous;
+  return (
+    shallow(items, next.items) &&
+    shallow(pressedItemIds, next.pressedItemIds) &&
+    shallow(previous, { ...next, items, pressedItemIds })
+  );
 }
 
 export const KitchenTicketCard = memo(function KitchenTicketCard(props: KitchenTicketCardProps): ReactNode {
-  const { order, sentAt, items, stage, stoppedDishIds, pressedItemIds = [], onItemPress } = props;
+  const { order, sentAt, items, stage, stoppedDishIds, pressedItemIds, onItemPress } = props;
   const { t } = useTranslation();
   const destination = formatOrderDestination(t, order);
 

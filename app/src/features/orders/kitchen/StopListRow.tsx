@@ -9,18 +9,27 @@ import { useIsOnline } from '../../../data/connectivity/ConnectivityProvider';
 import { useFormatters } from '../../../data/useFormatters';
 import { showToast } from '../../../services/showToast';
 
+interface StopListRowProps {
+  dish: Dish;
+  isPressed: boolean;
+  onPress: (dishId: string) => void;
+}
+
 /** The switch is on while the dish is on sale. */
-export const StopListRow = memo(function StopListRow({ dish }: { dish: Dish }): ReactNode {
+export const StopListRow = memo(function StopListRow({ dish, isPressed, onPress }: StopListRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatRecentTime } = useFormatters();
   const isOnline = useIsOnline();
   const setDishStop = useCommand('setDishStop');
   const toggleInput = { dishId: dish.id, onStop: !dish.onStop };
-  const isStopped = setDishStop.isPendingFor(toggleInput) ? toggleInput.onStop : dish.onStop;
+  const isToggling = isPressed || setDishStop.isPendingFor(toggleInput);
+  const isStopped = isToggling ? toggleInput.onStop : dish.onStop;
 
-  const subtitleParts = isStopped
-    ? [t('kitchen.stopList.stopped'), dish.stoppedAt && formatRecentTime(dish.stoppedAt), dish.stoppedByName]
-    : [t('kitchen.stopList.onSale'), formatMoney(dish.price)];
+  function formatSubtitle(): string {
+    if (!isStopped) return `${t('kitchen.stopList.onSale')} · ${formatMoney(dish.price)}`;
+    if (!dish.stoppedAt) return t('kitchen.stopList.stopped');
+    return `${t('kitchen.stopList.stopped')} · ${formatRecentTime(dish.stoppedAt)}\n${dish.stoppedByName}`;
+  }
 
   function showUndoToast(): void {
     showToast({
@@ -28,6 +37,13 @@ export const StopListRow = memo(function StopListRow({ dish }: { dish: Dish }): 
       message: t(dish.onStop ? 'kitchen.stopList.resumeSuccess' : 'kitchen.stopList.stopSuccess', { dish: dish.name }),
       action: { label: t('common.undo'), onPress: () => setDishStop.execute({ dishId: dish.id, onStop: dish.onStop }) },
     });
+  }
+
+  function handleToggle(): void {
+    if (isToggling) return;
+
+    onPress(dish.id);
+    setDishStop.execute(toggleInput, { onSuccess: showUndoToast });
   }
 
   return (
@@ -38,10 +54,10 @@ export const StopListRow = memo(function StopListRow({ dish }: { dish: Dish }): 
         icon={isStopped ? ForbiddenIcon : DishIcon}
         tone={isStopped ? 'danger' : 'accent'}
         title={dish.name}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        subtitle={formatSubtitle()}
         value={!isStopped}
         isDisabled={!isOnline}
-        onChange={() => setDishStop.execute(toggleInput, { onSuccess: showUndoToast })}
+        onChange={handleToggle}
       />
     </Card>
   );

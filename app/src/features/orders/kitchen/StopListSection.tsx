@@ -10,14 +10,16 @@ import { combineQueries } from '../../../data/queries/combineQueries';
 import type { SectionProps } from '../SectionProps';
 import { useDishes } from '../useMenu';
 import { StopListRow } from './StopListRow';
+import { usePausedList } from './usePausedList';
 
 export function StopListSection({ sectionSwitch, actions }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const [searchQuery, setSearchQuery] = useState('');
   const dishes = useDishes();
+  const { items: shownDishes, pressedIds, handlePress } = usePausedList(dishes.data);
   const searchDishes = useMemo(
-    () => createSearchIndex(sortStopList(dishes.data ?? []), (dish) => dish.name),
-    [dishes.data],
+    () => createSearchIndex(sortStopList(shownDishes ?? []), (dish) => dish.name),
+    [shownDishes],
   );
 
   const stoppedCount = dishes.data?.filter((dish) => dish.onStop).length;
@@ -39,7 +41,9 @@ export function StopListSection({ sectionSwitch, actions }: SectionProps): React
     >
       <QueryList
         query={combineQueries([dishes], () => searchDishes(searchQuery))}
-        renderItem={(dish) => <StopListRow dish={dish} />}
+        renderItem={(dish) => (
+          <StopListRow dish={dish} isPressed={pressedIds.includes(dish.id)} onPress={handlePress} />
+        )}
         emptyState={
           dishes.data?.length ? (
             <NoSearchResults />
