@@ -57,8 +57,8 @@ export { default as LocationAddIcon } from 'iconsax-react-nativejs/dist/esm/Loca
 export { default as LocationOffIcon } from 'iconsax-react-nativejs/dist/esm/LocationSlash';
 export { default as LocationTickIcon } from 'iconsax-react-nativejs/dist/esm/LocationTick';
 export { default as LockIcon } from 'iconsax-react-nativejs/dist/esm/Lock';
-export { default as LoginIcon } from 'iconsax-react-nativejs/dist/esm/Login';
-export { default as LogoutIcon } from 'iconsax-react-nativejs/dist/esm/Logout';
+export { default as LoginIcon } from 'iconsax-react-nativejs/dist/esm/LoginCurve';
+export { default as LogoutIcon } from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 export { default as MailIcon } from 'iconsax-react-nativejs/dist/esm/Sms';
 export { default as MapIcon } from 'iconsax-react-nativejs/dist/esm/Map1';
 export { default as MaximizeIcon } from 'iconsax-react-nativejs/dist/esm/Maximize4';

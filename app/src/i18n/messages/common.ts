@@ -71,10 +71,20 @@ export const commonMessages = {
       kk: '{{count}} күн',
       zh: '{{count}} 天',
     },
-    hours: { en: '{{hours}} h', ru: '{{hours}} ч', kk: '{{hours}} сағ', zh: '{{hours}} 小时' },
-    minutes: { en: '{{minutes}} min', ru: '{{minutes}} мин', kk: '{{minutes}} мин', zh: '{{minutes}} 分钟' },
-    meters: { en: '{{value}} m', ru: '{{value}} м', kk: '{{value}} м', zh: '{{value}} 米' },
-    kilometers: { en: '{{value}} km', ru: '{{value}} км', kk: '{{value}} км', zh: '{{value}} 公里' },
+    hours: { en: '{{hours}}\u00A0h', ru: '{{hours}}\u00A0ч', kk: '{{hours}}\u00A0сағ', zh: '{{hours}}\u00A0小时' },
+    minutes: {
+      en: '{{minutes}}\u00A0min',
+      ru: '{{minutes}}\u00A0мин',
+      kk: '{{minutes}}\u00A0мин',
+      zh: '{{minutes}}\u00A0分钟',
+    },
+    meters: { en: '{{value}}\u00A0m', ru: '{{value}}\u00A0м', kk: '{{value}}\u00A0м', zh: '{{value}}\u00A0米' },
+    kilometers: {
+      en: '{{value}}\u00A0km',
+      ru: '{{value}}\u00A0км',
+      kk: '{{value}}\u00A0км',
+      zh: '{{value}}\u00A0公里',
+    },
   },
   offline: {
     banner: {
