@@ -17,28 +17,110 @@ interface SeededOrder {
 }
 
 /** Oldest first. */
-// prettier-ignore
 const SEEDED_ORDERS: SeededOrder[] = [
-  { label: '2', waiter: 'waiter', minutesAgo: 78, lines: [['beshbarmak', 2, 'served'], ['milk-tea', 2, 'served']] },
-  { label: '3', waiter: 'waiter', minutesAgo: 71, lines: [['kazy', 1, 'served'], ['manty', 1, 'served']] },
-  { label: '10', waiter: 'secondWaiter', minutesAgo: 55, lines: [['achichuk', 2, 'served'], ['kumys', 4, 'served']] },
-  { label: '1', waiter: 'secondWaiter', minutesAgo: 47, lines: [['tashkent-tea', 1, 'served'], ['kurt', 1, 'served']] },
-  { label: '12', waiter: 'secondWaiter', minutesAgo: 40, lines: [['koktal', 1, 'served'], ['kompot', 2, 'served']] },
-  { label: '7', waiter: 'waiter', minutesAgo: 33, lines: [['kespe', 2, 'served'], ['shelpek', 2, 'served']] },
+  {
+    label: '2',
+    waiter: 'waiter',
+    minutesAgo: 78,
+    lines: [
+      ['beshbarmak', 2, 'served'],
+      ['milk-tea', 2, 'served'],
+    ],
+  },
+  {
+    label: '3',
+    waiter: 'waiter',
+    minutesAgo: 71,
+    lines: [
+      ['kazy', 1, 'served'],
+      ['manty', 1, 'served'],
+    ],
+  },
+  {
+    label: '10',
+    waiter: 'secondWaiter',
+    minutesAgo: 55,
+    lines: [
+      ['achichuk', 2, 'served'],
+      ['kumys', 4, 'served'],
+    ],
+  },
+  {
+    label: '1',
+    waiter: 'secondWaiter',
+    minutesAgo: 47,
+    lines: [
+      ['tashkent-tea', 1, 'served'],
+      ['kurt', 1, 'served'],
+    ],
+  },
+  {
+    label: '12',
+    waiter: 'secondWaiter',
+    minutesAgo: 40,
+    lines: [
+      ['koktal', 1, 'served'],
+      ['kompot', 2, 'served'],
+    ],
+  },
+  {
+    label: '7',
+    waiter: 'waiter',
+    minutesAgo: 33,
+    lines: [
+      ['kespe', 2, 'served'],
+      ['shelpek', 2, 'served'],
+    ],
+  },
   { label: '10', waiter: 'secondWaiter', minutesAgo: 30, lines: [['lamb-shashlik', 4, 'served']] },
-  { label: '1', waiter: 'secondWaiter', minutesAgo: 22, lines: [['kuyrdak', 2, 'cooking'], ['lagman', 1, 'cooking']] },
   {
-    label: '4', waiter: 'waiter', minutesAgo: 18,
-    lines: [['lagman', 2, 'ready'], ['baursak', 1, 'cooking'], ['milk-tea', 2, 'served']],
+    label: '1',
+    waiter: 'secondWaiter',
+    minutesAgo: 22,
+    lines: [
+      ['kuyrdak', 2, 'cooking'],
+      ['lagman', 1, 'cooking'],
+    ],
   },
-  { label: '8', waiter: 'waiter', minutesAgo: 14, lines: [['manty', 2, 'ready'], ['ayran', 2, 'served']] },
   {
-    label: '6', waiter: 'allRoles', minutesAgo: 9, guestAllergy: 'milk',
-    lines: [['grilled-trout', 1, 'new'], ['funchoza', 1, 'cooking'], ['americano', 2, 'new']],
+    label: '4',
+    waiter: 'waiter',
+    minutesAgo: 18,
+    lines: [
+      ['lagman', 2, 'ready'],
+      ['baursak', 1, 'cooking'],
+      ['milk-tea', 2, 'served'],
+    ],
   },
   {
-    label: '10', waiter: 'secondWaiter', minutesAgo: 6, comment: 'Serve together',
-    lines: [['plov', 1, 'new', 'No onion'], ['samsa', 3, 'new']],
+    label: '8',
+    waiter: 'waiter',
+    minutesAgo: 14,
+    lines: [
+      ['manty', 2, 'ready'],
+      ['ayran', 2, 'served'],
+    ],
+  },
+  {
+    label: '6',
+    waiter: 'allRoles',
+    minutesAgo: 9,
+    guestAllergy: 'milk',
+    lines: [
+      ['grilled-trout', 1, 'new'],
+      ['funchoza', 1, 'cooking'],
+      ['americano', 2, 'new'],
+    ],
+  },
+  {
+    label: '10',
+    waiter: 'secondWaiter',
+    minutesAgo: 6,
+    comment: 'Serve together',
+    lines: [
+      ['plov', 1, 'new', 'No onion'],
+      ['samsa', 3, 'new'],
+    ],
   },
 ];
 

@@ -46,6 +46,16 @@ test.each([
   expect(addButtons.map((button) => button.props.accessibilityLabel)).toEqual([`More: ${expectedName}`]);
 });
 
+test("shows the allergy from the table's earlier order in the editor", async () => {
+  const { waiter, sendOrder } = await createRestaurantFixture();
+  await sendOrder('table-4', { tea: 1 }, { guestAllergy: 'nuts' });
+
+  const phone = await openOrderEditor(waiter, '4');
+
+  await phone.findControl('More: Soup');
+  expect(phone.screen.getByText('Guest allergy: nuts')).toBeOnTheScreen();
+});
+
 test('restores an unsent order with its notes after a restart', async () => {
   const { business, waiter } = await createRestaurantFixture();
   const phone = await openOrderEditor(waiter, '4');

@@ -64,15 +64,17 @@ test('does not offer a cook or a colleague who has left for a handover', async (
   expect(names.map((name) => name.props.children)).toEqual(['Marat', 'Saule']);
 });
 
-test('follows the guests to the table that they are moved to', async () => {
+test('shows the sent and unsent orders at the table that the guests are moved to', async () => {
   const { waiter, sendOrder } = await createRestaurantFixture();
   await sendOrder('table-4', { soup: 1 });
   const phone = await openTable(waiter, '4');
+  for (const name of ['New order', 'Tea', 'Back']) await phone.pressControl(name);
 
   for (const name of ['More actions', 'Move the guests', 'Table 5', 'Move']) await phone.pressControl(name);
 
   expect(await phone.screen.findByRole('heading', { name: 'Table 5' })).toBeOnTheScreen();
   expect(await phone.screen.findByRole('heading', { name: 'Order 1' })).toBeOnTheScreen();
+  expect(await phone.findControl('Unsent order')).toHaveTextContent(/1× Tea/);
 });
 
 test('refuses payment from a stale bill of 4 000 and shows 4 500', async () => {
@@ -107,4 +109,27 @@ test("shows a colleague's payment on the open bill, and lists it under today's b
   await phone.pressControl('Back to tables');
   await phone.pressControl('Today’s bills');
   expect(await phone.screen.findByText('4 000 ₸')).toBeOnTheScreen();
+});
+
+test('returns to an occupied table when its bill is cancelled', async () => {
+  const { phone } = await openBillScreen();
+
+  await phone.pressControl('Cancel the bill');
+  await phone.screen.findByText('Cancel this bill?');
+  await phone.pressControl('Cancel the bill');
+  await phone.screen.findByText('Bill cancelled');
+  await phone.pressControl('Back');
+
+  expect(await phone.findControl(/^Table 4, Occupied/)).toBeOnTheScreen();
+});
+
+test('leaves the table free when its only QR order is rejected', async () => {
+  const { waiter, placeGuestOrder } = await createRestaurantFixture();
+  await placeGuestOrder('table-4', { soup: 1 });
+  const phone = await openTable(waiter, '4');
+
+  for (const name of ['Reject', 'Yes, reject']) await phone.pressControl(name);
+
+  expect(await phone.screen.findByText('No orders')).toBeOnTheScreen();
+  expect(phone.screen.getByText('Free')).toBeOnTheScreen();
 });

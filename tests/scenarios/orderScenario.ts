@@ -47,9 +47,9 @@ export const orderScenario: Scenario = {
     await driver.executeCommand(waiter, 'payBill', { billId, method: 'card', expectedTotal: 490_000 });
   },
 
-  async addHistory({ business, nowMs }) {
+  async addHistory({ business, staff, nowMs }) {
     const servedOrder = (await business.listDocuments('orders')).find(({ tableId }) => tableId === 'table-3');
-    const lines = buildBillLines([servedOrder]);
+    const lines = buildBillLines([servedOrder], staff.waiter);
     const paidBill = {
       tableIds: ['table-3'],
       tableLabels: ['3'],

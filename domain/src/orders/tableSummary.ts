@@ -1,4 +1,4 @@
-import { buildBillLines, calculateBillTotal } from './bills/billLines';
+import { calculateUnpaidTotal } from './bills/billLines';
 import { listReadyItems, sumQuantities } from './orderItems';
 import { getGroupLabel, getTableStatus, type TableGroupState, type TableStatus } from './tableGroups';
 
@@ -29,7 +29,7 @@ export function summarizeTableGroup(group: TableGroupState, employeeId: string):
     orderCount: orders.length,
     readyDishCount: sumQuantities(orders.flatMap(listReadyItems)),
     hasCall: calls.length > 0,
-    unpaidTotal: calculateBillTotal(buildBillLines(orders)),
+    unpaidTotal: calculateUnpaidTotal(orders),
     isAssigned: [root, ...orders].some(({ waiterId }) => waiterId === employeeId),
   };
 }

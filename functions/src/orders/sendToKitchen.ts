@@ -1,7 +1,7 @@
 import { combineAllergyNotes, getGroupAllergy, type Order, type StaffProfile, type TableGroup } from '@kezek/domain';
 import type { CommandContext } from '../pipeline/context';
 import { notifyStationsOfOrder } from './notifyStations';
-import { assertBillLineCount, countSessionLines, getOrStartSession } from './tables/tableSessions';
+import { assertAllergyLength, assertBillLineCount, countSessionLines, getOrStartSession } from './tables/tableSessions';
 
 /** Saves `order` as the actor's, adds it to its table's session, and alerts the stations. */
 export function sendToKitchen(
@@ -13,7 +13,9 @@ export function sendToKitchen(
   const { transaction, collections, employee } = context;
   const table = group.tables.find(({ id }) => id === order.tableId) ?? group.root;
   const session = getOrStartSession(context, table);
+  const guestAllergy = combineAllergyNotes([getGroupAllergy(group), order.guestAllergy]);
 
+  assertAllergyLength(guestAllergy);
   assertBillLineCount(countSessionLines(group.tables) + order.items.length);
 
   const sentOrder: Order = {
@@ -24,7 +26,7 @@ export function sendToKitchen(
     tableSessionId: session.id,
     waiterId: employee.id,
     waiterName: employee.name,
-    guestAllergy: combineAllergyNotes([getGroupAllergy(group), order.guestAllergy]),
+    guestAllergy,
   };
 
   transaction.set(collections.orders.doc(order.id), sentOrder);

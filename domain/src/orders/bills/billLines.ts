@@ -5,8 +5,13 @@ import type { BillLine } from './bill';
 /** Keeps a bill below Firestore's document size limit. */
 export const MAX_BILL_LINE_COUNT = 500;
 
+interface Seller {
+  id: string;
+  name: string;
+}
+
 /** The lines of one order, without voided items, credited to `seller`. */
-export function buildOrderBillLines(order: Order, seller: { id: string; name: string }): BillLine[] {
+export function buildOrderBillLines(order: Order, seller: Seller): BillLine[] {
   return listRemainingItems(order).map(({ id, dishId, name, price, qty }) => ({
     orderId: order.id,
     orderNumber: order.number,
@@ -26,13 +31,21 @@ export function isBillableOrder(order: Order): boolean {
   return !order.isPaid && !isUnconfirmedOrder(order) && order.status !== 'cancelled';
 }
 
-/** What is left to pay for table `orders`, each line credited to its order's waiter. */
-export function buildBillLines(orders: readonly Order[]): BillLine[] {
-  return orders
-    .filter(isBillableOrder)
-    .flatMap((order) => buildOrderBillLines(order, { id: order.waiterId ?? '', name: order.waiterName ?? '' }));
+/**
+ * What is left to pay for table `orders`, each line credited to its order's waiter.
+ * Deactivating a waiter leaves their open orders with none; those are credited to `fallbackSeller`.
+ */
+export function buildBillLines(orders: readonly Order[], fallbackSeller: Seller): BillLine[] {
+  return orders.filter(isBillableOrder).flatMap((order) => {
+    const { waiterId: id, waiterName: name } = order;
+    return buildOrderBillLines(order, id && name ? { id, name } : fallbackSeller);
+  });
 }
 
 export function calculateBillTotal(lines: readonly Pick<BillLine, 'price' | 'qty'>[]): number {
   return lines.reduce((total, line) => total + line.price * line.qty, 0);
+}
+
+export function calculateUnpaidTotal(orders: readonly Order[]): number {
+  return calculateBillTotal(orders.filter(isBillableOrder).flatMap((order) => order.items));
 }

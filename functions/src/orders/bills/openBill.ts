@@ -13,7 +13,7 @@ export async function openBill(
   const billId = group.root.tableSession?.openBillId ?? collections.bills.doc().id;
 
   transaction.set(collections.bills.doc(billId), {
-    ...buildBillContent(group),
+    ...buildBillContent(context, group),
     id: billId,
     status: 'open',
     method: null,

@@ -18,7 +18,7 @@ export async function payBill(context: CommandContext, input: ParsedInput<'payBi
   const { transaction, collections, nowMs } = context;
   const { bill, tableId } = await getOpenBill(context, input.billId);
   const group = await loadGroupWithOrders(context, tableId);
-  const content = buildBillContent(group);
+  const content = buildBillContent(context, group);
 
   if (content.total !== input.expectedTotal) {
     throw new CommandError(

@@ -1,7 +1,13 @@
-import { CommandError, MAX_GROUP_TABLE_COUNT, type ParsedInput } from '@kezek/domain';
+import { CommandError, getGroupAllergy, MAX_GROUP_TABLE_COUNT, type ParsedInput } from '@kezek/domain';
 import type { CommandContext } from '../../pipeline/context';
 import { loadTableGroup } from './loadTableGroup';
-import { assertBillLineCount, countSessionLines, deleteOpenBill, getOrStartSession } from './tableSessions';
+import {
+  assertAllergyLength,
+  assertBillLineCount,
+  countSessionLines,
+  deleteOpenBill,
+  getOrStartSession,
+} from './tableSessions';
 
 /** Points every table in the group of `tableId` at the root of `targetTableId`, so no chain or cycle can form. */
 export async function mergeTables(context: CommandContext, input: ParsedInput<'mergeTables'>): Promise<void> {
@@ -17,6 +23,7 @@ export async function mergeTables(context: CommandContext, input: ParsedInput<'m
       maximum: MAX_GROUP_TABLE_COUNT,
     });
   }
+  assertAllergyLength(getGroupAllergy({ root: target.root, tables }));
   assertBillLineCount(countSessionLines(tables));
 
   deleteOpenBill(context, source);

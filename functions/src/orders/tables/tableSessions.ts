@@ -1,4 +1,11 @@
-import { CommandError, MAX_BILL_LINE_COUNT, type Table, type TableGroup, type TableSession } from '@kezek/domain';
+import {
+  CommandError,
+  MAX_BILL_LINE_COUNT,
+  MAX_TEXT_LENGTH,
+  type Table,
+  type TableGroup,
+  type TableSession,
+} from '@kezek/domain';
 import type { BusinessContext } from '../../pipeline/context';
 
 export const FREE_TABLE_FIELDS = { waiterId: null, mergedIntoId: null, tableSession: null } satisfies Partial<Table>;
@@ -24,6 +31,16 @@ export function assertBillLineCount(lineCount: number): void {
   if (lineCount > MAX_BILL_LINE_COUNT) {
     throw new CommandError('bill_too_long', `The bill would have ${lineCount} lines, above ${MAX_BILL_LINE_COUNT}.`, {
       maximum: MAX_BILL_LINE_COUNT,
+    });
+  }
+}
+
+/** Notes accumulate over a session and are copied to each of its orders. */
+export function assertAllergyLength(combinedAllergy: string | null): void {
+  if (combinedAllergy && combinedAllergy.length > MAX_TEXT_LENGTH) {
+    throw new CommandError('input_too_large', `guestAllergy would have ${combinedAllergy.length} characters.`, {
+      field: 'guestAllergy',
+      maximum: MAX_TEXT_LENGTH,
     });
   }
 }

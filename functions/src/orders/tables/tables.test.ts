@@ -104,6 +104,16 @@ describe('unmergeTables', () => {
     expect([(await payTable('table-2')).total, (await payTable('table-3')).total]).toEqual([150_000, 250_000]);
   });
 
+  test("keeps the group's allergy on every table that stays occupied", async () => {
+    const { waiter, mergeTables, sendOrder } = await createSeatedFixture();
+    await sendOrder('table-3', { lagman: 1 });
+    await mergeTables('table-3', 'table-2');
+
+    await waiter.executeCommand('unmergeTables', { tableId: 'table-2' });
+
+    expect(await sendOrder('table-3', { tea: 1 })).toMatchObject({ guestAllergy: 'nuts' });
+  });
+
   test('frees a table that has no order', async () => {
     const { business, waiter, mergeTables } = await createSeatedFixture();
     await mergeTables('table-3', 'table-2');

@@ -1,4 +1,4 @@
-import { CommandError, isBillableOrder, type ParsedInput } from '@kezek/domain';
+import { CommandError, getGroupAllergy, isBillableOrder, type ParsedInput } from '@kezek/domain';
 import type { CommandContext } from '../../pipeline/context';
 import { loadGroupWithOrders } from './loadTableGroup';
 import { deleteOpenBill, FREE_TABLE_FIELDS } from './tableSessions';
@@ -9,12 +9,17 @@ export async function unmergeTables(context: CommandContext, input: ParsedInput<
 
   if (group.tables.length === 1) throw new CommandError('status_changed', `Table ${input.tableId} is not merged.`);
 
+  // A note given for the group does not say at which table the guest sits.
+  const guestAllergy = getGroupAllergy(group);
+
   deleteOpenBill(context, group);
   for (const { id, tableSession } of group.tables) {
     const isOccupied = tableSession && group.orders.some((order) => order.tableId === id && isBillableOrder(order));
     context.transaction.update(
       context.collections.tables.doc(id),
-      isOccupied ? { mergedIntoId: null, tableSession: { ...tableSession, openBillId: null } } : FREE_TABLE_FIELDS,
+      isOccupied
+        ? { mergedIntoId: null, tableSession: { ...tableSession, guestAllergy, openBillId: null } }
+        : FREE_TABLE_FIELDS,
     );
   }
 }

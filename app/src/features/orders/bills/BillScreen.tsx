@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { CategoryIcon, RefreshIcon } from '../../../components/icons';
 import { Notice } from '../../../components/Notice';
 import { useLiveDocument } from '../../../data/queries/useLiveQuery';
+import { useSession } from '../../../data/session/sessionContexts';
 import { useFormatters } from '../../../data/useFormatters';
 import { formatTableName } from '../orderText';
 import { useTableGroup } from '../tables/useTableGroups';
@@ -20,6 +21,7 @@ import { PaymentControls } from './PaymentControls';
 export function BillScreen({ route }: StaticScreenProps<{ billId: string }>): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { employee } = useSession();
   const navigation = useNavigation();
   const { billId } = route.params;
   const query = useLiveDocument('bills', billId);
@@ -27,7 +29,7 @@ export function BillScreen({ route }: StaticScreenProps<{ billId: string }>): Re
 
   // An open bill shows the table's live orders. Its stored total is what the guests were last told.
   const openGroup = tableGroup?.root.tableSession?.openBillId === billId ? tableGroup : undefined;
-  const lines = openGroup ? buildBillLines(openGroup.orders) : (query.data?.lines ?? []);
+  const lines = openGroup ? buildBillLines(openGroup.orders, employee) : (query.data?.lines ?? []);
   const isOutdated = calculateBillTotal(lines) !== query.data?.total;
 
   function renderFooter(bill: Bill): ReactNode {

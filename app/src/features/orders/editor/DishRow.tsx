@@ -15,18 +15,21 @@ interface DishRowProps {
   dish: Dish;
   /** Portions in the draft. */
   qty: number;
+  /** Of `qty`, the portions that were already submitted and cannot be removed. */
+  submittedQty: number;
   onAdd: (dish: Dish) => void;
   onRemove: (dish: Dish) => void;
 }
 
-export const DishRow = memo(function DishRow({ dish, qty, onAdd, onRemove }: DishRowProps): ReactNode {
+export const DishRow = memo(function DishRow(props: DishRowProps): ReactNode {
+  const { dish, qty, submittedQty, onAdd, onRemove } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const styles = useStyles();
   const { name, onStop } = dish;
 
   function renderControl(): ReactNode {
-    if (onStop) return <StatusChip label={t('orders.stopped')} icon={ForbiddenIcon} />;
+    if (qty === 0 && onStop) return <StatusChip label={t('orders.stopped')} icon={ForbiddenIcon} />;
     if (qty === 0) {
       return (
         <IconButton
@@ -41,8 +44,8 @@ export const DishRow = memo(function DishRow({ dish, qty, onAdd, onRemove }: Dis
       <Stepper
         name={name}
         value={qty}
-        minimum={0}
-        maximum={Infinity}
+        minimum={submittedQty}
+        maximum={onStop ? qty : Infinity}
         onChange={(nextQty) => (nextQty > qty ? onAdd(dish) : onRemove(dish))}
       />
     );

@@ -1,10 +1,10 @@
-import { MAX_NOTE_LENGTH, MAX_ORDER_NOTE_LENGTH } from '@kezek/domain';
+import { combineAllergyNotes, MAX_NOTE_LENGTH, MAX_ORDER_NOTE_LENGTH } from '@kezek/domain';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '../../../common/Screen';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { DishIcon, MessageIcon, WarningIcon } from '../../../components/icons';
+import { DishIcon } from '../../../components/icons';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { AllergyNotice } from '../AllergyNotice';
 import { OrderLineRow } from '../OrderLineRow';
@@ -16,11 +16,13 @@ import { useChangeOrderDraft } from './useChangeOrderDraft';
 interface DraftReviewProps {
   draftId: string;
   draft: OrderDraft;
+  /** From the table session's earlier orders. */
+  tableAllergy: string | null;
   unavailableLines: DraftLine[];
 }
 
 /** The draft's lines with their notes, then the allergy and the comment. A submitted order is read-only. */
-export function DraftReview({ draftId, draft, unavailableLines }: DraftReviewProps): ReactNode {
+export function DraftReview({ draftId, draft, tableAllergy, unavailableLines }: DraftReviewProps): ReactNode {
   const { t } = useTranslation();
   const changeDraft = useChangeOrderDraft();
 
@@ -43,7 +45,7 @@ export function DraftReview({ draftId, draft, unavailableLines }: DraftReviewPro
     return (
       <ScrollContent>
         <Card>
-          <AllergyNotice allergy={draft.guestAllergy} />
+          <AllergyNotice allergy={combineAllergyNotes([tableAllergy, draft.guestAllergy.trim()])} />
           {draft.submission.lines.map((line) => (
             <OrderLineRow key={line.id} line={line} />
           ))}
@@ -56,6 +58,7 @@ export function DraftReview({ draftId, draft, unavailableLines }: DraftReviewPro
 
   return (
     <ScrollContent>
+      <AllergyNotice allergy={tableAllergy} />
       {lineCards.length === 0 && (
         <EmptyState icon={DishIcon} title={t('orders.editor.emptyTitle')} text={t('orders.editor.emptyText')} />
       )}
@@ -64,7 +67,7 @@ export function DraftReview({ draftId, draft, unavailableLines }: DraftReviewPro
         <DraftTextField
           label={t('orders.editor.allergy')}
           placeholder={t('orders.editor.allergyPlaceholder')}
-          icon={WarningIcon}
+          multiline
           maximum={MAX_ORDER_NOTE_LENGTH}
           value={draft.guestAllergy}
           onChangeText={(guestAllergy) => void changeDraft(draftId, () => ({ guestAllergy }))}
@@ -72,7 +75,7 @@ export function DraftReview({ draftId, draft, unavailableLines }: DraftReviewPro
         <DraftTextField
           label={t('orders.editor.comment')}
           placeholder={t('orders.editor.commentPlaceholder')}
-          icon={MessageIcon}
+          multiline
           maximum={MAX_NOTE_LENGTH}
           value={draft.comment}
           onChangeText={(comment) => void changeDraft(draftId, () => ({ comment }))}

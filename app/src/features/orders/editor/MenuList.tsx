@@ -1,4 +1,4 @@
-import { createSearchIndex, sortByName, type Dish } from '@kezek/domain';
+import { combineAllergyNotes, createSearchIndex, sortByName, type Dish } from '@kezek/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,25 +9,29 @@ import { MenuIcon } from '../../../components/icons';
 import { SearchField } from '../../../components/SearchField';
 import { combineQueries } from '../../../data/queries/combineQueries';
 import { GAP, GUTTER } from '../../../theme/theme';
+import { AllergyNotice } from '../AllergyNotice';
 import { useCategories, useDishes } from '../useMenu';
 import { DishRow } from './DishRow';
-import type { DraftLine } from './orderDraft';
+import { countPortions, listDraftLines, type OrderDraft } from './orderDraft';
 
 /** No document has an empty id. */
 const ALL_CATEGORIES = '';
 
 interface MenuListProps {
-  lines: DraftLine[];
+  draft: OrderDraft;
+  /** From the table session's earlier orders. */
+  tableAllergy: string | null;
   onAdd: (dish: Dish) => void;
   onRemove: (dish: Dish) => void;
 }
 
 /** The menu by category. A search always covers the whole menu. */
-export function MenuList({ lines, onAdd, onRemove }: MenuListProps): ReactNode {
+export function MenuList({ draft, tableAllergy, onAdd, onRemove }: MenuListProps): ReactNode {
   const { t } = useTranslation();
   const dishes = useDishes();
   const categories = useCategories();
   const [{ searchText, categoryId }, setFilter] = useState({ searchText: '', categoryId: ALL_CATEGORIES });
+  const allergy = combineAllergyNotes([tableAllergy, draft.guestAllergy.trim()]);
 
   const searchDishes = useMemo(() => {
     const sortIndexes = new Map(categories.data?.map((category) => [category.id, category.sortIndex]));
@@ -37,9 +41,6 @@ export function MenuList({ lines, onAdd, onRemove }: MenuListProps): ReactNode {
     );
     return createSearchIndex(sortedDishes, (dish) => dish.name);
   }, [dishes.data, categories.data]);
-
-  const quantitiesByDishId = new Map<string, number>();
-  for (const { dishId, qty } of lines) quantitiesByDishId.set(dishId, (quantitiesByDishId.get(dishId) ?? 0) + qty);
 
   return (
     <>
@@ -64,8 +65,15 @@ export function MenuList({ lines, onAdd, onRemove }: MenuListProps): ReactNode {
         query={combineQueries([dishes, categories], () =>
           searchDishes(searchText).filter((dish) => categoryId === ALL_CATEGORIES || dish.categoryId === categoryId),
         )}
+        header={allergy ? <AllergyNotice allergy={allergy} /> : undefined}
         renderItem={(dish) => (
-          <DishRow dish={dish} qty={quantitiesByDishId.get(dish.id) ?? 0} onAdd={onAdd} onRemove={onRemove} />
+          <DishRow
+            dish={dish}
+            qty={countPortions(listDraftLines(draft), dish.id)}
+            submittedQty={countPortions(draft.submission?.lines ?? [], dish.id)}
+            onAdd={onAdd}
+            onRemove={onRemove}
+          />
         )}
         emptyState={
           searchText ? (

@@ -14,7 +14,6 @@ import { useDraft } from '../../../data/drafts/useDraft';
 import { useFormatters } from '../../../data/useFormatters';
 import { useServices } from '../../../services/Services';
 import { showToast } from '../../../services/showToast';
-import { AllergyNotice } from '../AllergyNotice';
 import { formatTableName } from '../orderText';
 import { useTableGroup } from '../tables/useTableGroups';
 import { useDishes } from '../useMenu';
@@ -53,6 +52,7 @@ export function OrderEditorScreen({ route }: StaticScreenProps<DraftTarget>): Re
     else navigation.goBack();
   });
 
+  const tableAllergy = group ? getGroupAllergy(group) : null;
   const allLines = listDraftLines(draft);
   const isUnsettled = draft.submission !== null && !isSubmitting;
   const unavailableLines = draft.lines.filter(
@@ -92,12 +92,9 @@ export function OrderEditorScreen({ route }: StaticScreenProps<DraftTarget>): Re
         .filter(Boolean)
         .join(' · ')}
       toolbar={
-        <>
-          {group && <AllergyNotice allergy={getGroupAllergy(group)} />}
-          {isUnsettled && (
-            <Notice tone="warning" title={t('orders.editor.unsettledTitle')} text={t('orders.editor.unsettledText')} />
-          )}
-        </>
+        isUnsettled && (
+          <Notice tone="warning" title={t('orders.editor.unsettledTitle')} text={t('orders.editor.unsettledText')} />
+        )
       }
       footer={
         <View style={layoutStyles.row}>
@@ -120,9 +117,9 @@ export function OrderEditorScreen({ route }: StaticScreenProps<DraftTarget>): Re
       }
     >
       {isReviewing ? (
-        <DraftReview draftId={draftId} draft={draft} unavailableLines={unavailableLines} />
+        <DraftReview draftId={draftId} draft={draft} tableAllergy={tableAllergy} unavailableLines={unavailableLines} />
       ) : (
-        <MenuList lines={allLines} onAdd={handleDishAdd} onRemove={handleDishRemove} />
+        <MenuList draft={draft} tableAllergy={tableAllergy} onAdd={handleDishAdd} onRemove={handleDishRemove} />
       )}
     </Screen>
   );

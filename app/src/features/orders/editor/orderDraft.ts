@@ -1,4 +1,4 @@
-import { ALLERGENS, MAX_ORDER_LINE_QTY, type Dish, type Order } from '@kezek/domain';
+import { ALLERGENS, MAX_ORDER_LINE_QTY, sumQuantities, type Dish, type Order } from '@kezek/domain';
 import { z } from 'zod';
 import type { DraftKind } from '../../../data/drafts/DraftStore';
 
@@ -55,6 +55,10 @@ export function buildDraftFromOrder(order: Order): OrderDraft {
     comment: order.comment ?? '',
     submission: null,
   };
+}
+
+export function countPortions(lines: DraftLine[], dishId: string): number {
+  return sumQuantities(lines.filter((line) => line.dishId === dishId));
 }
 
 /** A line whose quantity becomes 0 is removed. */

@@ -24,8 +24,11 @@ import {
 } from '../../../components/icons';
 import { useCommand } from '../../../data/commands/useCommand';
 import { useOfflineReason } from '../../../data/connectivity/ConnectivityProvider';
+import { useDraft } from '../../../data/drafts/useDraft';
 import { useSession } from '../../../data/session/sessionContexts';
 import { showToast } from '../../../services/showToast';
+import { EMPTY_ORDER_DRAFT, ORDER_DRAFT } from '../editor/orderDraft';
+import { useChangeOrderDraft } from '../editor/useChangeOrderDraft';
 import { formatTableName } from '../orderText';
 import { TablePickerSheet } from './TablePickerSheet';
 
@@ -41,12 +44,26 @@ export function TableActions({ group }: { group: TableGroupState }): ReactNode {
   const offlineReason = useOfflineReason();
   const unmergeTables = useCommand('unmergeTables');
   const releaseTable = useCommand('releaseTable');
+  const draft = useDraft(ORDER_DRAFT, group.root.id);
+  const changeDraft = useChangeOrderDraft();
   const [sheet, setSheet] = useState<TableSheet | null>(null);
 
   const { id: tableId, waiterId, tableSession } = group.root;
   const title = formatTableName(t, getGroupLabel(group));
   const hasUnpaidOrders = group.orders.some(isBillableOrder);
   const closeSheet = (): void => setSheet(null);
+
+  /** An unsent order follows the guests. A submitted one stays, because it may only be repeated unchanged. */
+  function handleMoved(targetTableId: string): void {
+    if (draft && !draft.submission) {
+      void changeDraft(targetTableId, (target) => ({
+        ...(target.submission ? target : draft),
+        lines: [...target.lines, ...draft.lines],
+      }));
+      void changeDraft(tableId, () => EMPTY_ORDER_DRAFT);
+    }
+    navigation.navigate('TableDetail', { tableId: targetTableId });
+  }
 
   const actions: (SheetAction & { isShown: boolean })[] = [
     {
@@ -124,12 +141,7 @@ export function TableActions({ group }: { group: TableGroupState }): ReactNode {
       )}
       {sheet === 'merge' && <TablePickerSheet action="merge" tableId={tableId} onClose={closeSheet} />}
       {sheet === 'move' && (
-        <TablePickerSheet
-          action="move"
-          tableId={tableId}
-          onSuccess={(pickedTableId) => navigation.navigate('TableDetail', { tableId: pickedTableId })}
-          onClose={closeSheet}
-        />
+        <TablePickerSheet action="move" tableId={tableId} onSuccess={handleMoved} onClose={closeSheet} />
       )}
       {sheet === 'close' && (
         <TextPromptSheet

@@ -1,4 +1,4 @@
-import { buildBillLines, calculateBillTotal, type TableGroupState } from '@kezek/domain';
+import { calculateUnpaidTotal, isBillableOrder, type TableGroupState } from '@kezek/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,13 +18,12 @@ export function TableFooter({ group }: { group: TableGroupState }): ReactNode {
   const { id: tableId, tableSession } = group.root;
 
   function renderBillButton(): ReactNode {
-    const lines = buildBillLines(group.orders);
-    const label = `${t('orders.bill.title')} · ${formatMoney(calculateBillTotal(lines))}`;
+    const label = `${t('orders.bill.title')} · ${formatMoney(calculateUnpaidTotal(group.orders))}`;
     const billId = tableSession?.openBillId;
 
     if (billId)
       return <Button label={label} variant="surface" onPress={() => navigation.navigate('Bill', { billId })} />;
-    if (lines.length === 0) return null;
+    if (!group.orders.some(isBillableOrder)) return null;
     return (
       <CommandButton
         command="openBill"

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { BellIcon, BillIcon, DishIcon, EditIcon, QrCodeIcon } from '../../../components/icons';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { Text } from '../../../components/Text';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useFormatters } from '../../../data/useFormatters';
 import type { Tone } from '../../../theme/palettes';
 import { createStylesHook, RADIUS, useTheme } from '../../../theme/theme';
@@ -26,6 +27,7 @@ export const TableTile = memo(function TableTile(props: TableTileProps): ReactNo
   const { tones } = useTheme().colors;
   const navigation = useNavigation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
 
   function formatCaption(): string | undefined {
     if (readyDishCount > 0) return t('orders.tables.readyCount', { count: readyDishCount });
@@ -38,6 +40,7 @@ export const TableTile = memo(function TableTile(props: TableTileProps): ReactNo
   const textTone = tone ?? (status === 'free' ? 'neutral' : undefined);
   const statusText = t(`orders.tables.statuses.${status}`);
   const callText = hasCall && status !== 'call' && t('orders.tables.statuses.call');
+  const isShortLabel = label.length <= MAX_SHORT_LABEL_LENGTH;
   const caption = formatCaption();
   const indicators = [
     { isShown: status === 'awaiting', Icon: QrCodeIcon, color: tones.warning.foreground },
@@ -59,10 +62,10 @@ export const TableTile = memo(function TableTile(props: TableTileProps): ReactNo
     >
       <View style={styles.header}>
         <Text
-          variant={label.length > MAX_SHORT_LABEL_LENGTH ? 'bodyStrong' : 'figure'}
+          variant={isShortLabel ? 'figure' : 'heading'}
           tone={textTone}
           numberOfLines={2}
-          style={[styles.label, label.length <= MAX_SHORT_LABEL_LENGTH && styles.shortLabel]}
+          style={[styles.label, isShortLabel && { fontSize: isNarrowScreen ? 21 : 24 }]}
         >
           {label}
         </Text>
@@ -102,6 +105,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   freeTile: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: 'transparent' },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   label: { maxWidth: '100%' },
-  shortLabel: { fontSize: 24, lineHeight: 30 },
   indicators: { flexDirection: 'row', gap: 2, paddingRight: 5 },
 }));

@@ -44,16 +44,17 @@ export function TablesSection({ sectionSwitch, actions }: SectionProps): ReactNo
   useMarkReadWhileFocused(({ type }) => SHOWN_NOTIFICATION_TYPES.includes(type));
 
   const summaries = (groups.data ?? []).map((group) => summarizeTableGroup(group, employee.id));
+  const { seatedCount, tableCount } = countSeatedTables(groups.data ?? []);
   const filterOptions = TABLE_FILTERS.map((value) => ({
     value,
     label: t(FILTER_LABEL_KEYS[value]),
-    count: filterTableSummaries(summaries, value).length,
+    count: value === 'all' ? tableCount : filterTableSummaries(summaries, value).length,
   }));
 
   return (
     <Screen
       title={t('modules.orders')}
-      subtitle={groups.data && t('orders.tables.seated', countSeatedTables(groups.data))}
+      subtitle={groups.data && t('orders.tables.seated', { seatedCount, tableCount })}
       actions={
         <>
           {actions}
