@@ -29,6 +29,29 @@ test("lists tomorrow's booking only under tomorrow", async () => {
   expect(await phone.screen.findByText('Aliya Nurgali')).toBeOnTheScreen();
 });
 
+test('lists a distant day chosen from the calendar', async () => {
+  const startAt = Date.now() + 60 * DAY_MS;
+  const { phone, business } = await openBookings({ startAt });
+
+  await phone.pressControl('Choose a date');
+  await phone.pressControl(/^Date: /);
+  await phone.fillField('YYYY-MM-DD', getBusinessDate(startAt, business.data));
+  await phone.pressControl('Done');
+
+  expect(await phone.screen.findByText('Aliya Nurgali')).toBeOnTheScreen();
+});
+
+test('takes an imminent booking from Home', async () => {
+  const { business, employee } = await createFrontDeskFixture();
+  const { bookingId } = await addBooking(business);
+  const phone = await launchApp(employee);
+
+  await phone.pressControl('Take: Aliya Nurgali');
+
+  await phone.findControl('Open: Aliya Nurgali');
+  expect(await business.getDocument('bookings', bookingId)).toMatchObject({ assigneeId: employee.id });
+});
+
 test('calls the client of a listed booking while offline', async () => {
   const { phone } = await openBookings();
   await phone.findControl(/^Aliya Nurgali/);
@@ -76,6 +99,17 @@ test('cancels a booking with a reason', async () => {
 
   await phone.screen.findByText('Cancelled');
   expect(await getBooking()).toMatchObject({ status: 'cancelled', cancelReason: 'Did not come' });
+});
+
+test('marks a client with no pass as arrived', async () => {
+  const { phone, getBooking } = await openBookings();
+  await phone.pressControl(/^Aliya Nurgali/);
+
+  await phone.pressControl('More actions');
+  await phone.pressControl('Mark as arrived');
+
+  await phone.screen.findByText('Arrived');
+  expect(await getBooking()).toMatchObject({ arrivedAt: expect.any(Number) });
 });
 
 test('records the arrival when a pass is scanned', async () => {

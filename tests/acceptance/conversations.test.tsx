@@ -33,6 +33,7 @@ async function sendText(phone, text) {
 }
 
 async function restartIntoChat(phone) {
+  await phone.waitUntilCached('"lastSection":"Bookings"');
   await phone.restart();
   await phone.pressControl(/^Clients/);
   await phone.pressControl(/^Asel, /);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, MAX_NAME_LENGTH } from '../core';
 
 export const REQUEST_FIELD_KINDS = ['text', 'number', 'boolean', 'choice', 'date', 'time', 'phone', 'email'] as const;
-export type RequestFieldKind = (typeof REQUEST_FIELD_KINDS)[number];
+type RequestFieldKind = (typeof REQUEST_FIELD_KINDS)[number];
 
 export const MAX_REQUEST_FIELD_COUNT = 20;
 const MAX_OPTION_COUNT = 30;

@@ -1,18 +1,11 @@
 import { summarizeBooking, type ParsedInput } from '@kezek/domain';
-import { assertAssigneeOrManager, assertStatus, getHandoverTarget } from '../common/assignments';
+import { loadHandover } from '../common/loadHandover';
 import { notifyEmployee } from '../common/notifications';
-import { getRequiredDocument } from '../database/documents';
 import type { CommandContext } from '../pipeline/context';
 
 export async function handOverBooking(context: CommandContext, input: ParsedInput<'handOverBooking'>): Promise<void> {
   const bookingRef = context.collections.bookings.doc(input.bookingId);
-  const [booking, colleague] = await Promise.all([
-    getRequiredDocument(context.transaction, bookingRef),
-    getHandoverTarget(context, input.colleagueId, 'bookings.handle'),
-  ]);
-
-  assertStatus(booking, ['taken']);
-  assertAssigneeOrManager(context, booking.assigneeId);
+  const [booking, colleague] = await loadHandover(context, bookingRef, input.colleagueId, 'bookings.handle');
 
   context.transaction.update(bookingRef, { assigneeId: colleague.id, assigneeName: colleague.name });
   notifyEmployee(context, colleague.id, {

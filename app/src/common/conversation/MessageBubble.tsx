@@ -48,7 +48,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   bubble: { maxWidth: '86%', gap: 2, paddingHorizontal: 14, paddingVertical: 9, borderRadius: 20 },
   client: { alignSelf: 'flex-start', borderBottomLeftRadius: 6, backgroundColor: colors.surface },
   staff: { alignSelf: 'flex-end', borderBottomRightRadius: 6 },
-  colleague: { backgroundColor: colors.tones.accent.background },
+  colleague: { backgroundColor: colors.surface },
   self: { backgroundColor: colors.primary },
   photos: { paddingVertical: 4 },
   caption: { alignSelf: 'flex-end' },

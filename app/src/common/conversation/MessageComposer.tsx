@@ -10,6 +10,7 @@ import { useIsOnline } from '../../data/connectivity/ConnectivityProvider';
 import { useDraft, useUpdateDraft } from '../../data/drafts/useDraft';
 import { createStylesHook, GAP, MIN_TOUCH_SIZE, useTheme } from '../../theme/theme';
 import { PhotoField } from '../photos/PhotoField';
+import { useIsPickingPhotos } from '../photos/usePhotoPicker';
 import { MESSAGE_DRAFT, type MessageContent, type MessageDraft } from './messageDrafts';
 
 const EMPTY_DRAFT: MessageDraft = { text: '', photoIds: [], isPhotoFieldOpen: false };
@@ -25,6 +26,7 @@ export function MessageComposer({ threadKey, onSend }: MessageComposerProps): Re
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const isOnline = useIsOnline();
+  const isPickingPhotos = useIsPickingPhotos();
   const updateDraft = useUpdateDraft(MESSAGE_DRAFT);
   const { text, photoIds, isPhotoFieldOpen } = useDraft(MESSAGE_DRAFT, threadKey) ?? EMPTY_DRAFT;
   const isTooLong = text.trim().length > MAX_TEXT_LENGTH;
@@ -80,7 +82,7 @@ export function MessageComposer({ threadKey, onSend }: MessageComposerProps): Re
             icon={SendIcon}
             label={t('common.send')}
             variant="primary"
-            isDisabled={isEmpty || isTooLong || !isOnline}
+            isDisabled={isEmpty || isTooLong || isPickingPhotos || !isOnline}
             onPress={handleSendPress}
           />
         </View>

@@ -2,12 +2,11 @@ import type { Message } from '@kezek/domain';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { MessageIcon } from '../../components/icons';
-import { useOfflineReason } from '../../data/connectivity/ConnectivityProvider';
 import type { PagedLiveQuery } from '../../data/queries/usePagedLiveQuery';
 import { DiscardSheet } from '../forms/DiscardGuard';
+import { LoadMoreButton } from '../LoadMoreButton';
 import { QueryFallback } from '../QueryFallback';
 import { ScrollContent, useContentPadding } from '../Screen';
 import { MessageRow } from './MessageRow';
@@ -25,7 +24,6 @@ interface MessageListProps {
 export function MessageList({ messages, outbox, ref }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
-  const offlineReason = useOfflineReason();
   const [discardedId, setDiscardedId] = useState<string>();
   const discardedEntry = outbox.entries.find(({ localId }) => localId === discardedId);
 
@@ -61,18 +59,7 @@ export function MessageList({ messages, outbox, ref }: MessageListProps): ReactN
             ))}
           </View>
         }
-        ListFooterComponent={
-          messages.hasMore ? (
-            <Button
-              label={t('conversations.showEarlier')}
-              variant="surface"
-              size="compact"
-              isLoading={messages.isLoadingMore}
-              disabledReason={offlineReason}
-              onPress={messages.loadMore}
-            />
-          ) : null
-        }
+        ListFooterComponent={<LoadMoreButton query={messages} label={t('conversations.showEarlier')} />}
         onEndReached={messages.loadMore}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.bubbles, contentPadding]}

@@ -1,4 +1,4 @@
-import { getThreadKey, type Message, type ThreadReference } from '@kezek/domain';
+import { getThreadKey, isOutcomeUnknown, type Message, type ThreadReference } from '@kezek/domain';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +24,6 @@ export interface Outbox {
   removeMessage: (message: OutgoingMessage) => void;
 }
 
-const SEND_MUTATION_KEY = ['sendMessage'];
-
 /** Stores each message before sending it, so that a failure or a restart loses none. `messages` is newest first. */
 export function useOutbox(reference: ThreadReference, messages: Message[] = []): Outbox {
   const { t } = useTranslation();
@@ -38,6 +36,7 @@ export function useOutbox(reference: ThreadReference, messages: Message[] = []):
   // The reply can precede the snapshot; without these, a bubble would vanish between the two.
   const [sentEntries, setSentEntries] = useState<(OutboxEntry & { sequenceNumber: number })[]>([]);
   const threadKey = getThreadKey(reference);
+  const mutationKey = ['sendMessage', threadKey];
 
   function removeMessage({ localId, photoIds }: OutgoingMessage): void {
     deleteLocalPhotos(photoIds);
@@ -46,7 +45,7 @@ export function useOutbox(reference: ThreadReference, messages: Message[] = []):
 
   // A mutation outlives the screen, and its scope sends one thread's messages in order.
   const { mutate } = useMutation({
-    mutationKey: SEND_MUTATION_KEY,
+    mutationKey,
     scope: { id: threadKey },
     async mutationFn({ at, ...input }: OutgoingMessage) {
       await uploadPhotos(input.photoIds);
@@ -57,12 +56,14 @@ export function useOutbox(reference: ThreadReference, messages: Message[] = []):
       removeMessage(message);
     },
     onError: (error) => {
+      const commandError = toCommandError(error);
       device.playHaptic('error');
-      showToast({ kind: 'error', message: formatError(t, toCommandError(error)) });
+      // A toast would cover the bubble's Retry button, so it is shown only for a refusal, which needs its reason.
+      if (!isOutcomeUnknown(commandError)) showToast({ kind: 'error', message: formatError(t, commandError) });
     },
   });
   const sendingIds = useMutationState({
-    filters: { mutationKey: SEND_MUTATION_KEY, status: 'pending' },
+    filters: { mutationKey, status: 'pending' },
     select: ({ state }) => (state.variables as OutgoingMessage).localId,
   });
 

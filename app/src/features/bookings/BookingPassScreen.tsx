@@ -1,29 +1,31 @@
 import { formatAccessCode, type Booking, type BookingPassVerdict, type CommandResult } from '@kezek/domain';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '../../common/CommandButton';
 import { QueryContent } from '../../common/QueryContent';
 import { Screen } from '../../common/Screen';
+import { useReplaceScreen } from '../../common/useReplaceScreen';
 import { Button } from '../../components/Button';
-import { LoginIcon, ScanIcon } from '../../components/icons';
-import { VerdictBanner } from '../../components/VerdictBanner';
+import { CloseCircleIcon, LoginIcon, ScanIcon, TickCircleIcon, WarningIcon } from '../../components/icons';
+import { VerdictPanel } from '../../components/VerdictPanel';
 import { useFormatters } from '../../data/useFormatters';
 import { BookingDetails } from './BookingDetails';
 import { useBooking } from './bookingQueries';
 
-const VERDICT_TONES = {
-  accepted: 'success',
-  wrong_day: 'warning',
-  used: 'warning',
-  cancelled: 'danger',
-} as const satisfies Record<BookingPassVerdict, string>;
+const VERDICT_STYLES = {
+  accepted: { tone: 'success', icon: TickCircleIcon },
+  wrong_day: { tone: 'warning', icon: WarningIcon },
+  used: { tone: 'warning', icon: WarningIcon },
+  cancelled: { tone: 'danger', icon: CloseCircleIcon },
+} as const satisfies Record<BookingPassVerdict, object>;
 
 export function BookingPassScreen({ route }: StaticScreenProps<CommandResult<'redeemBookingPass'>>): ReactNode {
   const { bookingId, verdict } = route.params;
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const query = useBooking(bookingId);
 
   function formatExplanation({ arrivedAt, startAt, cancelReason }: Booking): string {
@@ -40,17 +42,17 @@ export function BookingPassScreen({ route }: StaticScreenProps<CommandResult<'re
         <Button
           label={t('bookings.pass.scanNext')}
           icon={ScanIcon}
-          onPress={() => navigation.dispatch(StackActions.replace('BookingScanner'))}
+          onPress={() => replaceScreen('BookingScanner', undefined)}
         />
       }
     >
       <QueryContent query={query}>
         {(booking) => (
           <>
-            <VerdictBanner
-              tone={VERDICT_TONES[verdict]}
+            <VerdictPanel
+              {...VERDICT_STYLES[verdict]}
               title={t(`bookings.pass.verdicts.${verdict}`)}
-              text={formatExplanation(booking)}
+              detail={formatExplanation(booking)}
             />
             {verdict === 'wrong_day' && (
               <CommandButton
@@ -67,7 +69,7 @@ export function BookingPassScreen({ route }: StaticScreenProps<CommandResult<'re
               label={t('bookings.pass.openBooking')}
               variant="surface"
               size="compact"
-              onPress={() => navigation.dispatch(StackActions.replace('Booking', { bookingId }))}
+              onPress={() => replaceScreen('Booking', { bookingId })}
             />
           </>
         )}

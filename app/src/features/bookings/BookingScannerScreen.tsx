@@ -1,13 +1,15 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScannerScreen } from '../../common/scanner/ScannerScreen';
+import { useReplaceScreen } from '../../common/useReplaceScreen';
 import { useCommand } from '../../data/commands/useCommand';
 import { formatError } from '../../i18n/formatError';
+import { useServices } from '../../services/Services';
 
 export function BookingScannerScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
+  const { device } = useServices();
   const redeemPass = useCommand('redeemBookingPass');
   const [errorText, setErrorText] = useState<string>();
 
@@ -16,7 +18,10 @@ export function BookingScannerScreen(): ReactNode {
     redeemPass.execute(
       { code },
       {
-        onSuccess: (result) => navigation.dispatch(StackActions.replace('BookingPass', result)),
+        onSuccess: (result) => {
+          if (result.verdict !== 'accepted') device.playHaptic('error');
+          replaceScreen('BookingPass', result);
+        },
         onError: (error) => setErrorText(formatError(t, error)),
       },
     );

@@ -9,7 +9,7 @@ import {
   suggestBookingTime,
   timeOfDaySchema,
 } from '@kezek/domain';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -18,6 +18,7 @@ import { FormDateTimeField } from '../../common/forms/FormDateTimeField';
 import { FormTextField } from '../../common/forms/FormTextField';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
 import { Screen, ScrollContent } from '../../common/Screen';
+import { useReplaceScreen } from '../../common/useReplaceScreen';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CalendarAddIcon } from '../../components/icons';
@@ -36,7 +37,7 @@ const bookingFormSchema = newBookingSchema.omit({ startAt: true }).extend({
 export function NewBookingScreen({ route }: StaticScreenProps<{ date: string }>): ReactNode {
   const { t } = useTranslation();
   const { business } = useSession();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const offlineReason = useOfflineReason();
   const createBooking = useCommand('createBooking');
   const isSavedRef = useRef(false);
@@ -60,7 +61,7 @@ export function NewBookingScreen({ route }: StaticScreenProps<{ date: string }>)
         onSuccess: ({ bookingId }) => {
           isSavedRef.current = true;
           showToast({ kind: 'success', message: t('bookings.created') });
-          navigation.dispatch(StackActions.replace('Booking', { bookingId }));
+          replaceScreen('Booking', { bookingId });
         },
       },
     );

@@ -1,7 +1,7 @@
 import { getRequestUrgency, type ServiceRequest } from '@kezek/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TickCircleIcon, TimerIcon, WarningIcon } from '../../components/icons';
+import { TimerIcon, WarningIcon } from '../../components/icons';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatters } from '../../data/useFormatters';
 import { useNow } from '../../data/useNow';
@@ -20,7 +20,7 @@ export function DueChip({ request }: { request: ServiceRequest }): ReactNode {
   const nowMs = useNow();
 
   if (request.doneAt !== null) {
-    return <StatusChip label={formatters.formatDateTime(request.doneAt)} tone="success" icon={TickCircleIcon} />;
+    return <StatusChip label={formatters.formatDateTime(request.doneAt)} />;
   }
   return (
     <StatusChip

@@ -1,10 +1,9 @@
 import { createSearchIndex, getRequestSearchText } from '@kezek/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadMoreButton } from '../../common/LoadMoreButton';
 import { QueryList } from '../../common/QueryList';
-import { Button } from '../../components/Button';
 import { NoSearchResults } from '../../components/EmptyState';
-import { useOfflineReason } from '../../data/connectivity/ConnectivityProvider';
 import { combineQueries } from '../../data/queries/combineQueries';
 import { EmptyRequestList } from './EmptyRequestList';
 import { RequestCard } from './RequestCard';
@@ -18,22 +17,13 @@ interface FinishedRequestListProps {
 /** Searches the pages loaded so far, and offers to load the next. */
 export function FinishedRequestList({ typeId, searchText }: FinishedRequestListProps): ReactNode {
   const { t } = useTranslation();
-  const offlineReason = useOfflineReason();
   const requests = useFinishedRequests(typeId);
   const searchRequests = useMemo(() => createSearchIndex(requests.data ?? [], getRequestSearchText), [requests.data]);
   const isSearching = searchText.trim() !== '';
 
-  const searchOlderButton =
-    isSearching && requests.hasMore ? (
-      <Button
-        label={t('requests.searchOlder')}
-        variant="surface"
-        size="compact"
-        isLoading={requests.isLoadingMore}
-        disabledReason={offlineReason}
-        onPress={requests.loadMore}
-      />
-    ) : undefined;
+  const searchOlderButton = isSearching ? (
+    <LoadMoreButton query={requests} label={t('requests.searchOlder')} />
+  ) : undefined;
 
   return (
     <QueryList

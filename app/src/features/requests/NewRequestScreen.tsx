@@ -5,6 +5,7 @@ import { DiscardGuard } from '../../common/forms/DiscardGuard';
 import { FormTextField } from '../../common/forms/FormTextField';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
 import { PhotoField } from '../../common/photos/PhotoField';
+import { useIsPickingPhotos } from '../../common/photos/usePhotoPicker';
 import { QueryContent } from '../../common/QueryContent';
 import { Screen } from '../../common/Screen';
 import { Button } from '../../components/Button';
@@ -17,6 +18,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useOfflineReason } from '../../data/connectivity/ConnectivityProvider';
 import { useSession } from '../../data/session/sessionContexts';
 import { useNow } from '../../data/useNow';
+import { showToast } from '../../services/showToast';
 import { RequestDueCard } from './RequestDueCard';
 import { RequestFieldInput, TEXT_INPUT_PROPS } from './RequestFieldInput';
 import { createRequestFormSchema } from './requestFormSchema';
@@ -30,6 +32,7 @@ export function NewRequestScreen(): ReactNode {
   const suggestedDueAt = useNow() + HOUR_MS;
   const types = useRequestTypes();
   const { createRequest, isPending, isSavedRef } = useCreateRequest();
+  const isPickingPhotos = useIsPickingPhotos();
   const [typeId, setTypeId] = useState<string>();
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const type = types.data?.find(({ id }) => id === typeId) ?? types.data?.[0];
@@ -47,6 +50,11 @@ export function NewRequestScreen(): ReactNode {
   });
   const formatOptionalLabel = (label: string): string => t('requests.optionalField', { label });
 
+  // A choice or a date cannot take focus, so its error may be out of view.
+  function handleInvalidSubmit(): void {
+    showToast({ kind: 'error', message: t('errors.invalid_input') });
+  }
+
   return (
     <Screen
       title={t('requests.newRequest')}
@@ -55,9 +63,12 @@ export function NewRequestScreen(): ReactNode {
           <Button
             label={t('requests.create')}
             icon={AddSquareIcon}
-            isLoading={isPending}
+            isLoading={isPending || isPickingPhotos}
             disabledReason={offlineReason}
-            onPress={handleSubmit((values) => createRequest({ ...values, typeId: type.id, photoIds }))}
+            onPress={handleSubmit(
+              (values) => createRequest({ ...values, typeId: type.id, photoIds }),
+              handleInvalidSubmit,
+            )}
           />
         )
       }

@@ -8,7 +8,9 @@ import { GalleryIcon, ProfileIcon } from '../../components/icons';
 import { layoutStyles } from '../../components/layoutStyles';
 import { ListRow } from '../../components/ListRow';
 import { StatusChip } from '../../components/StatusChip';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { DueChip } from './DueChip';
+import { REQUEST_STATUS_STYLES } from './requestStatusStyles';
 import { TakeRequestButton } from './TakeRequestButton';
 
 interface RequestCardProps {
@@ -23,11 +25,15 @@ export const RequestCard = memo(function RequestCard({
   isAssigneeShown = true,
 }: RequestCardProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { assigneeName, photoIds } = request;
+  const { icon, tone } = REQUEST_STATUS_STYLES[request.status];
 
   return (
     <Card style={styles.card}>
       <ListRow
+        icon={isNarrowScreen ? undefined : icon}
+        tone={tone}
         title={formatRequestTitle(request)}
         subtitle={request.description}
         maxLineCount={2}

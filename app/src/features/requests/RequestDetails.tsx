@@ -1,4 +1,4 @@
-import type { RequestDetail, RequestStatus, ServiceRequest } from '@kezek/domain';
+import { getRequestUrgency, type RequestDetail, type ServiceRequest } from '@kezek/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,16 +10,16 @@ import { DetailList } from '../../components/DetailList';
 import { layoutStyles } from '../../components/layoutStyles';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatters } from '../../data/useFormatters';
+import { useNow } from '../../data/useNow';
 import { useLocale } from '../../i18n/useLocale';
-import type { Tone } from '../../theme/palettes';
 import { DueChip } from './DueChip';
-
-const STATUS_TONES: Record<RequestStatus, Tone> = { new: 'accent', taken: 'info', done: 'success' };
+import { REQUEST_STATUS_STYLES } from './requestStatusStyles';
 
 export function RequestDetails({ request }: { request: ServiceRequest }): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatDateTime } = useFormatters();
   const locale = useLocale();
+  const isUrgent = getRequestUrgency(request.dueAt, useNow()) !== 'normal';
 
   function renderValue({ kind, value }: RequestDetail): ReactNode {
     if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
@@ -31,8 +31,8 @@ export function RequestDetails({ request }: { request: ServiceRequest }): ReactN
   return (
     <Card>
       <View style={layoutStyles.wrappingRow}>
-        <StatusChip label={t(`requests.statuses.${request.status}`)} tone={STATUS_TONES[request.status]} />
-        {(request.doneAt ?? request.dueAt) !== null && <DueChip request={request} />}
+        <StatusChip label={t(`requests.statuses.${request.status}`)} {...REQUEST_STATUS_STYLES[request.status]} />
+        {(isUrgent || request.status === 'done') && <DueChip request={request} />}
       </View>
       <ContactText text={request.description} />
       <PhotoStrip photoIds={request.photoIds} />

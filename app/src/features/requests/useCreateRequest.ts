@@ -1,9 +1,9 @@
 import type { CommandInput } from '@kezek/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoUploader } from '../../common/photos/usePhotoUploader';
+import { useReplaceScreen } from '../../common/useReplaceScreen';
 import { toCommandError } from '../../data/commands/toCommandError';
 import { useCommand } from '../../data/commands/useCommand';
 import { formatError } from '../../i18n/formatError';
@@ -20,7 +20,7 @@ interface RequestCreation {
 /** Uploads a new request's photos, creates it, and replaces the form with the request's screen. */
 export function useCreateRequest(): RequestCreation {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const { uploadPhotos, deleteLocalPhotos } = usePhotoUploader();
   const command = useCommand('createRequest');
   const isSavedRef = useRef(false);
@@ -35,7 +35,7 @@ export function useCreateRequest(): RequestCreation {
         isSavedRef.current = true;
         deleteLocalPhotos(input.photoIds);
         showToast({ kind: 'success', message: t('requests.created') });
-        navigation.dispatch(StackActions.replace('Request', result));
+        replaceScreen('Request', result);
       },
     });
   }

@@ -54,7 +54,7 @@ export const bookingMessages = {
   date: { en: 'Date', ru: 'Дата', kk: 'Күні', zh: '日期' },
   time: { en: 'Time', ru: 'Время', kk: 'Уақыты', zh: '时间' },
   guests: { en: 'Guests', ru: 'Гостей', kk: 'Қонақ саны', zh: '人数' },
-  service: { en: 'Booked', ru: 'Что', kk: 'Қызмет', zh: '预订项目' },
+  service: { en: 'Booked', ru: 'Забронировано', kk: 'Қызмет', zh: '预订项目' },
   serviceField: {
     en: 'Table, room or service (optional)',
     ru: 'Стол, номер или услуга (необязательно)',
