@@ -1,0 +1,55 @@
+import { expect } from '@playwright/test';
+import { createOneDishFixture } from '../support/adminFixture';
+import { openGuestPage, test } from '../support/ConsolePage';
+
+async function openCartWithPlov(page) {
+  const fixture = await createOneDishFixture();
+  await openGuestPage(page, fixture.guestPath);
+  await page.getByRole('button', { name: 'Add: Plov' }).click();
+  await page.getByRole('button', { name: 'Your order' }).click();
+  return fixture;
+}
+
+test('places one order when the reply is lost and the guest reloads and retries', async ({ page }) => {
+  const { business } = await openCartWithPlov(page);
+  await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('button', { name: 'Place order' }).click();
+  await expect(page.getByRole('alert')).toContainText('it will not be placed twice');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('article', { name: 'Order 1' })).toBeVisible();
+  expect(await business.listDocuments('orders')).toHaveLength(1);
+});
+
+test('keeps the cart and flags a dish that sold out meanwhile', async ({ page }) => {
+  const { admin, dish } = await openCartWithPlov(page);
+  await page.getByLabel('Any allergies?').fill('Nuts');
+  await admin.executeCommand('setDishStop', { dishId: dish.id, onStop: true });
+
+  await page.getByRole('button', { name: 'Place order' }).click();
+
+  await expect(page.getByRole('dialog').getByRole('listitem')).toContainText('Sold out');
+  await expect(page.getByLabel('Any allergies?')).toHaveValue('Nuts');
+});
+
+test("the business's own code shows only the call button, and follows the call", async ({ page }) => {
+  const { business, admin } = await createOneDishFixture();
+  await openGuestPage(page, await business.createGuestPath(null));
+
+  await page.getByRole('button', { name: 'Call a waiter' }).click();
+  await expect(page.getByRole('button')).toHaveText([/A waiter has been called/]);
+  const [call] = await business.listDocuments('calls');
+  await admin.executeCommand('takeCall', { callId: call.id });
+
+  await expect(page.getByRole('button')).toHaveText([/A waiter is on the way/]);
+});
+
+test('serves the scripts compressed', async ({ page }) => {
+  const scriptResponse = page.waitForResponse(/assets\/guest-.*\.js$/);
+
+  await openGuestPage(page, 'unknown/unknown');
+
+  expect((await scriptResponse).headers()['content-encoding']).toMatch(/^(gzip|br)$/);
+});
