@@ -9,6 +9,7 @@ type ProxyMode = 'forward' | 'reset' | 'blackhole' | 'dropReplies';
 
 /** A loopback proxy in front of one emulator, for cutting a connection for real. */
 export class TcpProxy {
+  onReply?: (chunk: Buffer) => void;
   private mode: ProxyMode = 'forward';
   private readonly clientSockets = new Set<Socket>();
   private readonly server = createServer((client) => this.handleConnection(client));
@@ -54,6 +55,7 @@ export class TcpProxy {
     });
 
     upstream.on('data', (chunk) => {
+      this.onReply?.(chunk);
       if (this.mode === 'forward') client.write(chunk);
       if (this.mode === 'dropReplies') client.destroy();
     });
