@@ -46,7 +46,7 @@ const DEMO_ISSUES_BY_LOGIN: Record<string, DemoIssue[]> = {
 function addIssueWithComments(store: IssueStore, today: string, nowMs: number): void {
   const issue = store.addIssue({
     subject: 'Get the leaking tap fixed',
-    description: 'The tap by the dishwasher drips even when closed. Our plumber is Serik, +7 701 555 01 44.',
+    description: 'The tap by the dishwasher drips even when closed. Call Serik: +7 701 555 01 44.',
     place: 'Kitchen',
     dueDate: today,
     priorityId: PRIORITY_IDS.Urgent,

@@ -114,6 +114,19 @@ test('a refused new task can be edited with nothing lost', async () => {
   expect(await phone.screen.findByLabelText('What needs doing')).toHaveDisplayValue('Order candles');
 });
 
+test('a comment that is waiting to send can be removed', async () => {
+  const { phone } = await openTask();
+  phone.disconnect();
+  await phone.pressControl(/^Add a comment/);
+  await phone.fillField('Comment', 'Meant for another task');
+  await phone.pressControl('Send when online');
+
+  await phone.pressControl('Remove');
+  await phone.pressControl('Discard');
+
+  expect(phone.screen.queryByText('Meant for another task')).not.toBeOnTheScreen();
+});
+
 test('a new task with no title shows the error beside the field', async () => {
   const { phone } = await openTaskList();
   await phone.pressControl('New task');

@@ -5,7 +5,8 @@ import { FakeRedmine } from '../../dev/redmine/FakeRedmine';
 import { RedmineTaskService } from '../../functions/src/tasks/redmine/RedmineTaskService';
 import { taskServiceConnectionSchema } from '../../functions/src/tasks/taskServiceConnection';
 
-const { REDMINE_URL, REDMINE_API_KEY } = process.env;
+const REDMINE_URL = process.env.REDMINE_URL;
+const REDMINE_API_KEY = process.env.REDMINE_API_KEY;
 const PHOTO = Buffer.from(samplePhotos.sink, 'base64');
 
 // Both servers are configured from dev/redmine/configuration.json.

@@ -35,12 +35,10 @@ export const taskCommands = {
   assignTask: { ...repeatableContract, input: taskReferenceSchema.extend({ assigneeId: idSchema }) },
   addTaskComment: {
     permission: 'tasks.work',
-    input: taskReferenceSchema
-      .extend(contentShape)
-      .refine(({ text, photoIds }) => text !== '' || photoIds.length > 0, {
-        path: ['text'],
-        error: 'A comment needs text or a photo.',
-      }),
+    input: taskReferenceSchema.extend(contentShape).refine(({ text, photoIds }) => text !== '' || photoIds.length > 0, {
+      path: ['text'],
+      error: 'A comment needs text or a photo.',
+    }),
   },
   createTask: { permission: 'tasks.work', input: newTaskSchema, result: taskReferenceSchema },
 } satisfies CommandContracts;

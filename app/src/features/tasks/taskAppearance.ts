@@ -2,6 +2,7 @@ import type { TaskGroup, TaskStatus } from '@kezek/domain';
 import {
   CalendarIcon,
   ClockIcon,
+  HourglassIcon,
   PlayIcon,
   TaskIcon,
   TickCircleIcon,
@@ -24,7 +25,7 @@ export const GROUP_APPEARANCES: Record<TaskGroup, Appearance> = {
 };
 
 export const STATUS_APPEARANCES: Record<TaskStatus, Appearance> = {
-  open: { icon: TaskIcon, tone: 'neutral' },
+  open: { icon: HourglassIcon, tone: 'neutral' },
   in_progress: { icon: PlayIcon, tone: 'info' },
   finished: GROUP_APPEARANCES.finished,
 };

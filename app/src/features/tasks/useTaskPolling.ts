@@ -34,5 +34,6 @@ export function useTaskPolling({
     queryFn: () => commands.send('syncTasks', { taskId }).then(() => null),
     enabled: isEnabled && canWork && isOnline && isForeground,
     refetchInterval: intervalMs,
+    gcTime: 0,
   });
 }

@@ -101,7 +101,7 @@ export const taskMessages = {
     sendLater: {
       en: 'Send when online',
       ru: 'Отправить, когда будет связь',
-      kk: 'Байланыс болғанда жіберу',
+      kk: 'Желі келгенде жіберу',
       zh: '联网后发送',
     },
     sending: { en: 'Sending…', ru: 'Отправляется…', kk: 'Жіберілуде…', zh: '正在发送…' },

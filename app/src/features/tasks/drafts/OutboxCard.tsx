@@ -23,7 +23,7 @@ interface OutboxCardProps {
   onEdit?: () => void;
 }
 
-function RefusedEntryActions({ entry: { commandId, draft }, onEdit }: OutboxCardProps): ReactNode {
+function EntryActions({ entry: { commandId, draft }, onEdit }: OutboxCardProps): ReactNode {
   const { t } = useTranslation();
   const { deleteLocalPhotos } = usePhotoUploader();
   const updateOutbox = useUpdateDraft(TASK_OUTBOX_KIND);
@@ -84,7 +84,8 @@ export function OutboxCard({ entry, onEdit }: OutboxCardProps): ReactNode {
       {draft.text !== '' && <Text selectable>{draft.text}</Text>}
       <PhotoStrip photoIds={draft.photoIds} />
       {refusal && <Notice tone="danger" title={t('tasks.drafts.refused')} text={formatError(t, refusal)} />}
-      {refusal && <RefusedEntryActions entry={entry} onEdit={onEdit} />}
+      {/* A waiting entry can be removed, because one that always fails would block those behind it. */}
+      {!isSending && <EntryActions entry={entry} onEdit={refusal ? onEdit : undefined} />}
     </Card>
   );
 }
