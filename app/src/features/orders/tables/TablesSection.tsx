@@ -54,7 +54,7 @@ export function TablesSection({ sectionSwitch, actions }: SectionProps): ReactNo
   return (
     <Screen
       title={t('modules.orders')}
-      subtitle={groups.data && t('orders.tables.seated', { seatedCount, tableCount })}
+      subtitle={tableCount > 0 ? t('orders.tables.seated', { seatedCount, tableCount }) : undefined}
       actions={
         <>
           {actions}
