@@ -24,7 +24,7 @@ function buildPasses({ staff, nowMs, getPastInstant }: SeedContext, photoId: str
   const passes: Partial<VisitPass>[] = [
     {
       code: SEEDED_PASS_CODES.valid,
-      visitorName: 'Alina Kovaleva',
+      visitorName: 'Alibek Nurtazin',
       visitorPhone: '+77015550142',
       purpose: 'Flowers for the banquet',
       hostName: staff.manager.name,

@@ -76,11 +76,13 @@ test('refuses a visit from the list with a reason', async () => {
 });
 
 test('withdraws a Valid verdict when the pass is revoked', async () => {
-  const { guard, pass } = await createPassFixture();
-  const phone = await scanPass(guard);
+  const phone = await scanPass((await createPassFixture()).guard);
   await phone.screen.findByText('Valid');
 
-  await guard.executeCommand('refusePass', { passId: pass.id, reason: 'Meeting cancelled' });
+  await phone.pressControl('More actions');
+  await phone.pressControl('Revoke the pass');
+  await phone.fillField('Reason', 'Meeting cancelled');
+  await phone.pressControl('Refuse the visit');
 
   expect(await phone.screen.findByText('Visit refused')).toBeOnTheScreen();
 });

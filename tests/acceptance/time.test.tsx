@@ -197,3 +197,11 @@ describe('team time', () => {
     expect(await phone.screen.findByText('6 h')).toBeOnTheScreen();
   });
 });
+
+test('opens the site map from Time when Checklists is off', async () => {
+  const phone = await openTimeTab((await createTimeFixture()).employee);
+
+  await phone.pressControl('Site map');
+
+  expect(await phone.screen.findByRole('heading', { name: 'Sites' })).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-export type VisitPassStatus = 'pending' | 'approved' | 'refused';
+type VisitPassStatus = 'pending' | 'approved' | 'refused';
 
 export interface VisitEntry {
   in: number;

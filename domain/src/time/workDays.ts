@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../core';
 import { getShiftId, type Shift } from './shift';
 import { isIncompleteArrival, isOpenArrival, type MarkInstant, type TimeMark } from './timeMark';
 
-export interface WorkTotals {
+interface WorkTotals {
   workedMinutes: number;
   /** Zero with no planned shift. */
   overtimeMinutes: number;

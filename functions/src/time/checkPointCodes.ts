@@ -8,7 +8,7 @@ import type { BusinessContext } from '../pipeline/context';
 const CHECK_POINT_CODE_LENGTH = 8;
 
 /** A server-only document, keyed by `pointId`. The printed QR code's payload is `qrSecret`. */
-export interface CheckPointCode {
+interface CheckPointCode {
   pointId: string;
   qrSecret: string;
 }

@@ -135,6 +135,14 @@ describe('markTimeByCode', () => {
     expect(await business.listDocuments('timeMarks')).toMatchObject([{ method: 'qr', locationName: 'Staff entrance' }]);
   });
 
+  test('rejects the payload of an unrelated QR code', async () => {
+    const { employee } = await createMarkFixture();
+
+    const result = employee.executeCommand('markTimeByCode', { kind: 'arrival', code: 'BEGIN:VCARD/'.repeat(300) });
+
+    await expect(result).rejects.toMatchObject({ code: 'unknown_check_point' });
+  });
+
   test.each([
     ['was replaced', (business) => addCheckPoint(business)],
     [

@@ -3,26 +3,32 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UnreadChip } from '../../common/conversation/UnreadChip';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { ClockIcon, ForbiddenIcon, LoginIcon, LogoutIcon, WarningIcon } from '../../components/icons';
+import { ClockIcon, ForbiddenIcon, LogoutIcon, ProfileTickIcon, WarningIcon } from '../../components/icons';
 import { layoutStyles } from '../../components/layoutStyles';
 import { ListRow } from '../../components/ListRow';
 import { StatusChip } from '../../components/StatusChip';
-import { useFormatters } from '../../data/useFormatters';
 import { PassDecisionButtons } from './PassDecisionButtons';
-import { formatValidity, formatVisit } from './passText';
 import { RecordExitButton } from './RecordExitButton';
+import { usePassFormatters } from './usePassFormatters';
 
 interface PassCardProps {
   pass: VisitPass;
   isExpired: boolean;
+  unreadCount?: number;
   onRefusePress: (pass: VisitPass) => void;
 }
 
-export const PassCard = memo(function PassCard({ pass, isExpired, onRefusePress }: PassCardProps): ReactNode {
+export const PassCard = memo(function PassCard({
+  pass,
+  isExpired,
+  unreadCount = 0,
+  onRefusePress,
+}: PassCardProps): ReactNode {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatValidity, formatVisit } = usePassFormatters();
   const navigation = useNavigation();
   const lastEntry = pass.entries.at(-1);
 
@@ -37,18 +43,19 @@ export const PassCard = memo(function PassCard({ pass, isExpired, onRefusePress 
         onPress={() => navigation.navigate('PassCheck', { code: pass.code })}
       />
       <View style={layoutStyles.wrappingRow}>
-        {!pass.isInside && <StatusChip icon={ClockIcon} label={formatValidity(formatters, pass)} />}
+        {!pass.isInside && <StatusChip icon={ClockIcon} label={formatValidity(pass)} />}
         {lastEntry && (
           <StatusChip
             tone={pass.isInside ? 'info' : 'neutral'}
-            icon={pass.isInside ? LoginIcon : LogoutIcon}
-            label={formatVisit(t, formatters, lastEntry)}
+            icon={pass.isInside ? ProfileTickIcon : LogoutIcon}
+            label={formatVisit(lastEntry)}
           />
         )}
         {isExpired && <StatusChip tone="danger" icon={WarningIcon} label={t('passes.reasons.expired')} />}
         {pass.status === 'refused' && (
           <StatusChip tone="danger" icon={ForbiddenIcon} label={t('passes.reasons.refused')} />
         )}
+        <UnreadChip count={unreadCount} />
       </View>
       {pass.status === 'pending' && <PassDecisionButtons pass={pass} size="compact" onRefusePress={onRefusePress} />}
       {pass.isInside && <RecordExitButton pass={pass} size="compact" />}

@@ -6,9 +6,10 @@ import { CommandButton } from '../../common/CommandButton';
 import { ConversationCard } from '../../common/conversation/ConversationCard';
 import { QueryContent } from '../../common/QueryContent';
 import { Screen } from '../../common/Screen';
+import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { ForbiddenIcon, LoginIcon, ScanIcon } from '../../components/icons';
+import { ForbiddenIcon, LoginIcon, MoreIcon, ScanIcon } from '../../components/icons';
 import { useMarkReadWhileFocused } from '../../data/useUnreadNotifications';
 import { PassDecisionButtons } from './PassDecisionButtons';
 import { RecordExitButton } from './RecordExitButton';
@@ -21,6 +22,7 @@ import { VisitorCard } from './VisitorCard';
 export function PassCheckScreen({ route }: StaticScreenProps<{ code: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [refusedPass, setRefusedPass] = useState<VisitPass | null>(null);
   const { matchingPasses, verdictQuery } = usePassCheck(route.params.code);
   const pass = matchingPasses.data?.[0];
@@ -61,7 +63,7 @@ export function PassCheckScreen({ route }: StaticScreenProps<{ code: string }>):
       actions={
         pass &&
         (verdict === 'valid' || verdict === 'not_yet_valid') && (
-          <IconButton icon={ForbiddenIcon} label={t('passes.revoke')} onPress={() => setRefusedPass(pass)} />
+          <IconButton icon={MoreIcon} label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />
         )
       }
       footer={renderFooter()}
@@ -81,6 +83,20 @@ export function PassCheckScreen({ route }: StaticScreenProps<{ code: string }>):
           </>
         )}
       </QueryContent>
+      {isMenuOpen && pass && (
+        <ActionSheet
+          title={pass.visitorName}
+          actions={[
+            {
+              icon: ForbiddenIcon,
+              label: t('passes.revoke'),
+              isDestructive: true,
+              onPress: () => setRefusedPass(pass),
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
       {refusedPass && <RefusePassSheet pass={refusedPass} onClose={() => setRefusedPass(null)} />}
     </Screen>
   );

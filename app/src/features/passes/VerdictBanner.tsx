@@ -1,65 +1,14 @@
-import { getInsideSince, type PassVerdict, type VisitPass } from '@kezek/domain';
+import type { PassVerdict, VisitPass } from '@kezek/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import {
-  CloseCircleIcon,
-  LoginIcon,
-  OfflineIcon,
-  TickCircleIcon,
-  WarningIcon,
-  type Icon,
-} from '../../components/icons';
-import { Text } from '../../components/Text';
+import { CloseCircleIcon, OfflineIcon, ProfileTickIcon, TickCircleIcon, WarningIcon } from '../../components/icons';
+import { VerdictPanel } from '../../components/VerdictPanel';
 import { toCommandError } from '../../data/commands/toCommandError';
 import { useOfflineReason } from '../../data/connectivity/ConnectivityProvider';
-import { useFormatters } from '../../data/useFormatters';
 import { formatError } from '../../i18n/formatError';
-import type { Tone } from '../../theme/palettes';
-import { GUTTER, RADIUS, useTheme } from '../../theme/theme';
-import { formatVerdictDetail } from './passText';
-
-const ICON_SIZE = 76;
-
-interface VerdictPanelProps {
-  tone: Tone;
-  /** A spinner is shown without it. */
-  icon?: Icon;
-  title: string;
-  reason?: string;
-  detail?: string;
-  children?: ReactNode;
-}
-
-function VerdictPanel({ tone, icon: PanelIcon, title, reason, detail, children }: VerdictPanelProps): ReactNode {
-  const { background, foreground } = useTheme().colors.tones[tone];
-
-  return (
-    <View aria-live="assertive" style={[styles.panel, { backgroundColor: background }]}>
-      {PanelIcon ? (
-        <PanelIcon size={ICON_SIZE} color={foreground} variant="Bold" />
-      ) : (
-        <ActivityIndicator size="large" color={foreground} />
-      )}
-      <Text role="heading" variant={tone === 'neutral' ? 'headingLarge' : 'figure'} tone={tone} isCentered>
-        {title}
-      </Text>
-      {reason !== undefined && (
-        <Text variant="heading" tone={tone} isCentered>
-          {reason}
-        </Text>
-      )}
-      {!!detail && (
-        <Text variant="caption" tone={tone} isCentered>
-          {detail}
-        </Text>
-      )}
-      {children}
-    </View>
-  );
-}
+import { usePassFormatters } from './usePassFormatters';
 
 interface VerdictBannerProps {
   verdictQuery: UseQueryResult<PassVerdict>;
@@ -68,7 +17,7 @@ interface VerdictBannerProps {
 
 export function VerdictBanner({ verdictQuery, pass }: VerdictBannerProps): ReactNode {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatVerdictDetail, formatVisit } = usePassFormatters();
   const offlineReason = useOfflineReason();
   const { data: verdict, error } = verdictQuery;
 
@@ -85,8 +34,8 @@ export function VerdictBanner({ verdictQuery, pass }: VerdictBannerProps): React
   }
   if (!verdict) return <VerdictPanel tone="neutral" title={t('passes.checking')} />;
 
-  const detail = formatVerdictDetail(t, formatters, verdict, pass);
-  const insideSince = pass ? getInsideSince(pass) : null;
+  const detail = formatVerdictDetail(verdict, pass);
+  const lastEntry = pass?.entries.at(-1);
 
   if (verdict !== 'valid') {
     const reason = t(`passes.reasons.${verdict}`);
@@ -94,20 +43,11 @@ export function VerdictBanner({ verdictQuery, pass }: VerdictBannerProps): React
       <VerdictPanel tone="danger" icon={CloseCircleIcon} title={t('passes.refused')} reason={reason} detail={detail} />
     );
   }
-  if (insideSince !== null) {
-    const reason = t('passes.insideSince', { time: formatters.formatRecentTime(insideSince) });
-    return <VerdictPanel tone="info" icon={LoginIcon} title={t('passes.valid')} reason={reason} detail={detail} />;
+  if (lastEntry?.out === null) {
+    const reason = formatVisit(lastEntry);
+    return (
+      <VerdictPanel tone="info" icon={ProfileTickIcon} title={t('passes.valid')} reason={reason} detail={detail} />
+    );
   }
   return <VerdictPanel tone="success" icon={TickCircleIcon} title={t('passes.valid')} detail={detail} />;
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    minHeight: 220,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 5,
-    padding: GUTTER,
-    borderRadius: RADIUS.card,
-  },
-});

@@ -1,36 +1,36 @@
 import type { VisitPass } from '@kezek/domain';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoStrip } from '../../common/photos/PhotoStrip';
 import { useOpenContact } from '../../common/useOpenContact';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
-import { Divider } from '../../components/Divider';
+import { DetailList } from '../../components/DetailList';
 import { IconButton } from '../../components/IconButton';
 import { PhoneIcon } from '../../components/icons';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../data/useFormatters';
-import { formatValidity, formatVisit } from './passText';
+import { usePassFormatters } from './usePassFormatters';
 
 const AVATAR_SIZE = 60;
 const PHOTO_SIZE = 84;
 
 export function VisitorCard({ pass }: { pass: VisitPass }): ReactNode {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatDateTime } = useFormatters();
+  const { formatValidity, formatVisit } = usePassFormatters();
   const { callPhoneNumber } = useOpenContact();
   const { visitorPhone } = pass;
   const lastEntry = pass.entries.at(-1);
   const details = [
     { label: t('passes.hostName'), value: pass.hostName },
-    { label: t('passes.validity'), value: formatValidity(formatters, pass) },
-    { label: t('passes.lastVisit'), value: lastEntry?.out && formatVisit(t, formatters, lastEntry) },
-    { label: t('passes.enteredAt'), value: lastEntry?.out === null && formatters.formatDateTime(lastEntry.in) },
+    { label: t('passes.validity'), value: formatValidity(pass) },
+    { label: t('passes.lastVisit'), value: lastEntry && !pass.isInside ? formatVisit(lastEntry) : null },
+    { label: t('passes.enteredAt'), value: lastEntry && pass.isInside ? formatDateTime(lastEntry.in) : null },
     { label: t(pass.status === 'refused' ? 'passes.refusedBy' : 'passes.approvedBy'), value: pass.decidedByName },
-  ].filter(({ value }) => value);
+  ];
 
   return (
     <Card>
@@ -57,12 +57,7 @@ export function VisitorCard({ pass }: { pass: VisitPass }): ReactNode {
           />
         )}
       </View>
-      {details.map((detail) => (
-        <Fragment key={detail.label}>
-          <Divider />
-          <DetailRow {...detail} />
-        </Fragment>
-      ))}
+      <DetailList details={details} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { CommandError, walkInPassSchema, type ParsedInput } from '@kezek/domain';
+import { walkInPassSchema, type CommandError, type ParsedInput } from '@kezek/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';

@@ -66,7 +66,7 @@ export function ShiftCard(): ReactNode {
       <View style={layoutStyles.wrappingRow}>
         <Text variant="figure" isTabular style={layoutStyles.grow}>
           {formatters.formatDuration(workedMinutes)}
-          {shift && (
+          {shift && overtimeMinutes === 0 && (
             <Text variant="caption" tone="neutral">
               {` ${t('time.ofStandard', { duration: formatters.formatDuration(shift.standardMinutes) })}`}
             </Text>

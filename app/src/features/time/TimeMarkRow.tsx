@@ -7,6 +7,7 @@ import { EditIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useFormatters } from '../../data/useFormatters';
 import { useNow } from '../../data/useNow';
 import { MARK_APPEARANCE } from './markAppearance';
@@ -40,12 +41,13 @@ function CorrectionNotice({ correction }: { correction: TimeMarkCorrection }): R
 export const TimeMarkRow = memo(function TimeMarkRow({ mark, onCorrectPress }: TimeMarkRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const hasIcon = !useIsNarrowScreen() || !onCorrectPress;
   const title = t(`time.kinds.${mark.kind}`);
 
   return (
     <Card variant="row">
       <ListRow
-        {...MARK_APPEARANCE[mark.kind]}
+        {...(hasIcon && MARK_APPEARANCE[mark.kind])}
         title={title}
         subtitle={formatMarkSource(t, mark)}
         trailing={

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { HourglassIcon, MapIcon, TeamIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useHasPermission, useSession } from '../../data/session/sessionContexts';
 import { useFormatters } from '../../data/useFormatters';
 import { useMarkReadWhileFocused } from '../../data/useUnreadNotifications';
@@ -24,6 +25,7 @@ export function TimeScreen(): ReactNode {
   const formatters = useFormatters();
   const navigation = useNavigation();
   const { business, employee } = useSession();
+  const isNarrowScreen = useIsNarrowScreen();
   const canManageTime = useHasPermission('time.manage');
   const ownWorkDays = useOwnWorkDays();
   const [reportedArrival, setReportedArrival] = useState<TimeMark | null>(null);
@@ -31,7 +33,7 @@ export function TimeScreen(): ReactNode {
   useMarkReadWhileFocused(({ refId }) => !!day?.marks.some((mark) => mark.id === refId));
 
   function formatSubtitle({ date, shift }: WorkDay): string {
-    const dateText = formatters.formatDate(date, 'long');
+    const dateText = formatters.formatDate(date, isNarrowScreen ? 'medium' : 'long');
     return shift ? t('time.dateWithShift', { date: dateText, hours: formatShiftHours(formatters, shift) }) : dateText;
   }
 
@@ -56,17 +58,17 @@ export function TimeScreen(): ReactNode {
             <WorkSummaryCard title={t('time.workedToday')} day={currentDay} />
             <MarkCard openArrival={currentDay.openArrival} />
             <TimeMarkList title={t('time.todayMarks')} marks={currentDay.marks} />
+            {currentDay.openArrival && (
+              <Card variant="row" onPress={() => setReportedArrival(currentDay.openArrival)}>
+                <ListRow icon={HourglassIcon} tone="neutral" title={t('time.missedDeparture.action')} hasChevron />
+              </Card>
+            )}
             <WeekChart
               title={t('time.thisWeek')}
               selectedDay={currentDay}
               days={days}
               onDatePress={(date) => navigation.navigate('WorkDay', { employeeId: employee.id, date })}
             />
-            {currentDay.openArrival && (
-              <Card variant="row" onPress={() => setReportedArrival(currentDay.openArrival)}>
-                <ListRow icon={HourglassIcon} tone="neutral" title={t('time.missedDeparture.action')} hasChevron />
-              </Card>
-            )}
           </>
         )}
       </QueryContent>

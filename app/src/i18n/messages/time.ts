@@ -83,7 +83,7 @@ export const timeMessages = {
   thisWeek: { en: 'This week', ru: 'Эта неделя', kk: 'Осы апта', zh: '本周' },
   previousDay: { en: 'Previous day', ru: 'Предыдущий день', kk: 'Алдыңғы күн', zh: '前一天' },
   nextDay: { en: 'Next day', ru: 'Следующий день', kk: 'Келесі күн', zh: '后一天' },
-  siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '站点地图' },
+  siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '地点地图' },
   scanPoint: { en: 'Scan point QR', ru: 'Сканировать QR точки', kk: 'Нүкте QR-ын сканерлеу', zh: '扫描打卡点二维码' },
   scanInstead: {
     en: 'Scan the point’s QR instead',
@@ -122,7 +122,7 @@ export const timeMessages = {
       en: '{{distance}} from the site point · GPS ±{{accuracy}}',
       ru: '{{distance}} от точки объекта · GPS ±{{accuracy}}',
       kk: 'Нүктеден {{distance}} · GPS ±{{accuracy}}',
-      zh: '距站点 {{distance}} · GPS ±{{accuracy}}',
+      zh: '距中心点 {{distance}} · GPS ±{{accuracy}}',
     },
     outsideTitle: {
       en: '{{distance}} from {{name}}',
@@ -132,16 +132,16 @@ export const timeMessages = {
     },
     outsideText: {
       en: 'Come within {{radius}} to mark by location',
-      ru: 'Отметка по геопозиции — в радиусе {{radius}}',
+      ru: 'Подойдите ближе {{radius}}, чтобы отметиться',
       kk: 'Белгілеу үшін {{radius}} радиусқа кіріңіз',
       zh: '进入 {{radius}} 范围内即可定位打卡',
     },
-    noSitesTitle: { en: 'No sites yet', ru: 'Объектов пока нет', kk: 'Әзірге нысан жоқ', zh: '还没有站点' },
+    noSitesTitle: { en: 'No sites yet', ru: 'Объектов пока нет', kk: 'Әзірге нысан жоқ', zh: '还没有地点' },
     noSitesText: {
       en: 'An administrator or inspector adds your workplace on the site map.',
       ru: 'Администратор или инспектор добавит место работы на карту объектов.',
       kk: 'Жұмыс орнын картаға әкімші не инспектор қосады.',
-      zh: '请管理员或巡检员在站点地图上添加工作地点。',
+      zh: '请管理员或巡检员在地图上添加工作地点。',
     },
   },
   missedDeparture: {
@@ -278,7 +278,7 @@ export const timeErrorMessages = {
     en: 'You are outside the site. Come closer or scan the point’s QR.',
     ru: 'Вы вне объекта. Подойдите ближе или отсканируйте QR точки.',
     kk: 'Сіз нысаннан тыссыз. Жақындаңыз не нүкте QR-ын сканерлеңіз.',
-    zh: '您不在站点范围内，请靠近或扫描打卡点二维码。',
+    zh: '您不在地点范围内，请靠近或扫描打卡点二维码。',
   },
   unknown_check_point: {
     en: 'This is not a check-in point’s code, or it has been replaced',
