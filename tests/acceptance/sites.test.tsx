@@ -7,7 +7,7 @@ const SITES = [buildSite('Hall'), buildSite('Warehouse', 900)];
 
 async function openSiteMap(employee, configureFakes?) {
   const phone = await launchApp(employee, configureFakes);
-  fireEvent.press(await phone.screen.findByRole('tab', { name: 'Time' }));
+  await phone.pressControl('Checklists');
   await phone.pressControl('Site map');
   return phone;
 }
@@ -93,7 +93,9 @@ describe('site editor', () => {
 
   test("adds a site at the phone's position where only Time is enabled", async () => {
     const { inspector } = await createSitesFixture([], { enabledModules: ['time'] });
-    const phone = await openSiteMap(inspector, ({ location }) => (location.permissionStatus = 'requestable'));
+    const phone = await launchApp(inspector, ({ location }) => (location.permissionStatus = 'requestable'));
+    await phone.pressControl('Time');
+    await phone.pressControl('Site map');
     await phone.pressControl('Add a site');
     await phone.fillField('Name', 'Salon');
 

@@ -1,10 +1,11 @@
 import { seedDemoBusiness } from '../../dev/seed/seedDemoBusiness';
+import { siteScenario } from '../scenarios/siteScenario';
 import { test, type PreviewPhone } from '../support/PreviewPhone';
 import { createSitesFixture } from '../support/siteFixtures';
 
 async function openSiteMap(phone: PreviewPhone) {
-  await phone.page.getByRole('tab', { name: phone.t('modules.time') }).click();
-  await phone.pressControl(phone.t('time.siteMap'));
+  await phone.pressControl(phone.t('modules.checklists'));
+  await phone.pressControl(phone.t('checklists.today.siteMap'));
 }
 
 async function signInToDemoBusiness(phone: PreviewPhone, role: 'waiter' | 'inspector') {
@@ -35,6 +36,24 @@ test('site map', async ({ phone }) => {
 
   await phone.disconnect();
   await phone.captureScreen('sites-offline');
+});
+
+test('200 sites', async ({ phone }) => {
+  const { t, page } = phone;
+  const context = await seedDemoBusiness({ seededModules: ['checklists'] });
+  await siteScenario.addScale(context);
+  await phone.signIn(context.staff.waiter);
+  await openSiteMap(phone);
+  await phone.pressControl(t('sites.search'));
+  await phone.fillField(t('common.search'), 'kiosk 113');
+  await phone.pressControl('Kiosk 113');
+
+  await page.mouse.move(30, 200);
+  await page.mouse.down();
+  await page.mouse.move(130, 200, { steps: 4 });
+  await page.mouse.up();
+  await page.mouse.wheel(0, 1600);
+  await phone.captureScreen('sites-many');
 });
 
 test('site editor', async ({ phone }) => {
@@ -125,7 +144,7 @@ test('sites without location or a Maps key', async ({ phone }) => {
     window.fakes.location.permissionStatus = 'granted';
     window.fakes.map.isAvailable = false;
   });
-  await openSiteMap(phone);
+  await phone.pressControl(t('checklists.today.siteMap'));
   await phone.captureScreen('sites-no-key');
 
   await phone.pressControl(/hotel/i);

@@ -66,7 +66,7 @@ describe('drawing', () => {
 
   test.each([
     [false, '#EDE9E3'],
-    [true, '#161412'],
+    [true, '#1A1715'],
   ])('styles the land for isDark=%s', async (isDark, color) => {
     await renderReadyMap({ isDark });
 

@@ -66,7 +66,7 @@ export function OwnPositionDot(): ReactNode {
   return <View style={useStyles().dot} />;
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   container: { alignItems: 'center' },
   frame: { width: PIN_FRAME_SIZE, height: PIN_FRAME_SIZE, alignItems: 'center', justifyContent: 'center' },
   disc: {
@@ -98,9 +98,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: 8,
     justifyContent: 'center',
     borderRadius: RADIUS.full,
-    backgroundColor: colors.surface,
+    backgroundColor: isDark ? colors.divider : colors.surface,
   },
-  selectedCaption: { top: -3, backgroundColor: colors.textPrimary },
+  selectedCaption: { top: -1, backgroundColor: colors.textPrimary },
   captionText: { fontSize: 11 },
   selectedCaptionText: { color: colors.surface },
   dot: {

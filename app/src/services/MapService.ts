@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import type { Tone } from '../theme/palettes';
 
 /** The space, in points, that is left around `bounds` for pins and their captions. */
-export const MAP_FIT_PADDING = { top: 24, right: 44, bottom: 32, left: 44 };
+export const MAP_FIT_PADDING = { top: 28, right: 24, bottom: 28, left: 24 };
 
 export interface MapPin extends Coordinates {
   id: string;

@@ -12,7 +12,7 @@ export interface MapColors {
 
 const LIGHT_MAP_COLORS: MapColors = {
   land: '#EDE9E3',
-  building: '#E5E0D8',
+  building: '#E7E2DB',
   road: '#FBFAF8',
   mainRoad: '#FFFFFF',
   park: '#D6E7CF',
@@ -21,11 +21,11 @@ const LIGHT_MAP_COLORS: MapColors = {
 };
 
 const DARK_MAP_COLORS: MapColors = {
-  land: '#161412',
-  building: '#1D1A18',
-  road: '#2A2623',
-  mainRoad: '#38322E',
-  park: '#17271E',
+  land: '#1A1715',
+  building: '#221E1B',
+  road: '#302B27',
+  mainRoad: '#423A34',
+  park: '#1A2C21',
   water: '#152334',
   label: '#A8A29E',
 };

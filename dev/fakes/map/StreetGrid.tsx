@@ -16,6 +16,11 @@ function hashCell(column: number, row: number): number {
   return Math.abs(Math.sin(column * 127.1 + row * 311.7 + 1) * 43758.5453) % 1;
 }
 
+/** Parks are scattered at random, apart from the one around the seeded Park Kiosk. */
+function isParkCell(column: number, row: number): boolean {
+  return (row === -2 && (column === -1 || column === 0)) || hashCell(column, row) < 0.07;
+}
+
 function buildRectanglePath(x: number, y: number, width: number, height: number): string {
   return `M${x} ${y}h${width}v${height}h${-width}z`;
 }
@@ -53,7 +58,7 @@ export function StreetGrid({ camera, size }: { camera: Camera; size: ViewSize })
   const radius = Math.ceil(Math.hypot(size.width, size.height) / 2 / blockSize) + 1;
   const columns = listIndexes(offsetX * Math.cos(angle) - offsetY * Math.sin(angle), radius);
   const rows = listIndexes(offsetX * Math.sin(angle) + offsetY * Math.cos(angle), radius);
-  const cells = columns.flatMap((column) => rows.map((row) => ({ column, row, isPark: hashCell(column, row) < 0.07 })));
+  const cells = columns.flatMap((column) => rows.map((row) => ({ column, row, isPark: isParkCell(column, row) })));
 
   function buildRoadsPath(interval: number): string {
     return [

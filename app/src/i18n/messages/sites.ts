@@ -10,13 +10,13 @@ export const siteMessages = {
   },
   overdueCount: {
     en: '{{count}} overdue',
-    ru: 'просрочено {{count}}',
-    kk: '{{count}} кешікті',
+    ru: 'просрочено\u00A0{{count}}',
+    kk: '{{count}}\u00A0кешікті',
     zh: '{{count}} 项逾期',
   },
   progress: {
     en: '{{doneCount}} of {{totalCount}} sent',
-    ru: 'Отправлено {{doneCount}} из {{totalCount}}',
+    ru: 'Сдано {{doneCount}} из {{totalCount}}',
     kk: '{{doneCount}}/{{totalCount}} жіберілді',
     zh: '已提交 {{doneCount}}/{{totalCount}}',
   },
@@ -96,6 +96,7 @@ export const siteMessages = {
     },
   },
   editor: {
+    editTitle: { en: 'Edit site', ru: 'Объект', kk: 'Нысан', zh: '编辑地点' },
     newTitle: { en: 'New site', ru: 'Новый объект', kk: 'Жаңа нысан', zh: '新地点' },
     placeHint: {
       en: 'Tap the map to place it',
@@ -105,8 +106,8 @@ export const siteMessages = {
     },
     moveHint: {
       en: 'Tap the map, or hold and drag the pin',
-      ru: 'Коснитесь карты или зажмите и перетащите метку',
-      kk: 'Картаны түртіңіз не белгіні басып сүйреңіз',
+      ru: 'Зажмите и перетащите метку',
+      kk: 'Белгіні басып сүйреңіз',
       zh: '点按地图，或长按并拖动标记',
     },
     noMapHint: {
@@ -165,7 +166,7 @@ export const siteMessages = {
     subtitle: {
       en: 'Checklists to assign to sites',
       ru: 'Чек-листы для объектов',
-      kk: 'Нысандарға арналған чек-парақтар',
+      kk: 'Нысан чек-парақтары',
       zh: '可分配给地点的检查表',
     },
     create: { en: 'New template', ru: 'Новый шаблон', kk: 'Жаңа үлгі', zh: '新模板' },
@@ -173,7 +174,7 @@ export const siteMessages = {
     editHint: {
       en: 'Applies at all of its sites',
       ru: 'Для всех его объектов',
-      kk: 'Барлық нысанына қолданылады',
+      kk: 'Барлық нысаны үшін',
       zh: '适用于所有已分配的地点',
     },
     emptyTitle: { en: 'No templates yet', ru: 'Шаблонов пока нет', kk: 'Әзірге үлгі жоқ', zh: '还没有模板' },
@@ -239,7 +240,7 @@ export const siteMessages = {
     },
     deleteText: {
       en: 'It is taken off every site. Checklists that were already sent stay in the history.',
-      ru: 'Он будет снят со всех объектов. Отправленные чек-листы останутся в истории.',
+      ru: 'Он будет снят со всех объектов. Сданные чек-листы останутся в истории.',
       kk: 'Ол барлық нысаннан алынады. Жіберілген чек-парақтар тарихта қалады.',
       zh: '它将从所有地点移除，已提交的检查表仍保留在历史记录中。',
     },
@@ -248,8 +249,8 @@ export const siteMessages = {
   reminders: {
     title: { en: 'Remind me at the site', ru: 'Напоминать на объекте', kk: 'Нысанда еске салу', zh: '到场提醒' },
     subtitle: {
-      en: 'When a checklist there is not sent yet',
-      ru: 'Если там не отправлен чек-лист',
+      en: 'If a checklist there is unsent',
+      ru: 'Если там не сдан чек-лист',
       kk: 'Онда чек-парақ жіберілмеген болса',
       zh: '该地点仍有未提交的检查表时',
     },
@@ -279,7 +280,7 @@ export const siteMessages = {
     },
     alertBody: {
       en: 'Not sent yet: {{titles}}',
-      ru: 'Ещё не отправлено: {{titles}}',
+      ru: 'Ещё не сдано: {{titles}}',
       kk: 'Әлі жіберілмеген: {{titles}}',
       zh: '尚未提交：{{titles}}',
     },
@@ -293,7 +294,7 @@ export const siteMessages = {
       },
       alertText: {
         en: 'Near a site with an unsent checklist, even when Kezek is closed.',
-        ru: 'Рядом с объектом, где не отправлен чек-лист, даже если Kezek закрыт.',
+        ru: 'Рядом с объектом, где не сдан чек-лист, даже если Kezek закрыт.',
         kk: 'Чек-парағы жіберілмеген нысан жанында, Kezek жабық болса да.',
         zh: '靠近仍有未提交检查表的地点时提醒，即使 Kezek 已关闭。',
       },

@@ -2,12 +2,11 @@ import type { CommandInput, CommandName } from '@kezek/domain';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
-import type { Icon } from '../../../components/icons';
+import { TrashIcon } from '../../../components/icons';
 import { useCommand } from '../../../data/commands/useCommand';
 import { useOfflineReason } from '../../../data/connectivity/ConnectivityProvider';
 
 interface RemoveRecordButtonProps<Name extends CommandName> {
-  icon: Icon;
   label: string;
   /** The confirmation's question and explanation. */
   title: string;
@@ -19,7 +18,7 @@ interface RemoveRecordButtonProps<Name extends CommandName> {
 
 /** An editor's header action that archives or deletes its record, after a confirmation. */
 export function RemoveRecordButton<Name extends CommandName>(props: RemoveRecordButtonProps<Name>): ReactNode {
-  const { icon, label, title, text, input, onSuccess } = props;
+  const { label, title, text, input, onSuccess } = props;
   const command = useCommand(props.command);
   const offlineReason = useOfflineReason();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -31,7 +30,7 @@ export function RemoveRecordButton<Name extends CommandName>(props: RemoveRecord
 
   return (
     <>
-      <IconButton icon={icon} label={label} onPress={() => setIsConfirming(true)} />
+      <IconButton icon={TrashIcon} label={label} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           title={title}

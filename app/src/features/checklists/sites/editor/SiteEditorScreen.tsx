@@ -50,7 +50,7 @@ export function SiteEditorScreen({ route }: StaticScreenProps<SiteEditorParams>)
     ? combineQueries([sitesQuery, checklistsQuery], findDetails)
     : combineQueries([sitesQuery], findDetails);
   return (
-    <FormLoader title={t('sites.edit')} query={detailsQuery}>
+    <FormLoader title={t('sites.editor.editTitle')} query={detailsQuery}>
       {(initialDetails) => <SiteForm siteId={siteId} initialDetails={initialDetails} {...formOptions} />}
     </FormLoader>
   );

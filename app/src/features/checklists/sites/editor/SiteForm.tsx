@@ -9,7 +9,7 @@ import { useLivePosition } from '../../../../common/location/useLivePosition';
 import { Screen, ScrollContent } from '../../../../common/Screen';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { ArchiveIcon, GpsIcon, TickCircleIcon } from '../../../../components/icons';
+import { GpsIcon, TickCircleIcon } from '../../../../components/icons';
 import { useCommand } from '../../../../data/commands/useCommand';
 import { useOfflineReason } from '../../../../data/connectivity/ConnectivityProvider';
 import { useServices } from '../../../../services/Services';
@@ -34,10 +34,12 @@ export function SiteForm({ siteId, ...options }: SiteFormOptions & { siteId: str
   const saveSite = useCommand('saveSite');
   const isSavedRef = useRef(false);
   const { form, center, radiusM, bounds, setCenter, showCircle } = useSiteForm(options);
-  const locateAction = useLocateAction(livePosition, (position) => {
-    setCenter(position);
-    showCircle(position, radiusM);
-  });
+  const locateAction = useLocateAction(livePosition, setCenterAndFit);
+
+  function setCenterAndFit(point: Coordinates): void {
+    setCenter(point);
+    showCircle(point, radiusM);
+  }
 
   function closeForm(message: string, selectedSiteId?: string): void {
     isSavedRef.current = true;
@@ -51,14 +53,14 @@ export function SiteForm({ siteId, ...options }: SiteFormOptions & { siteId: str
 
   function handleMapPress(point: Coordinates): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else setCenter(point);
+    else if (center) setCenter(point);
+    else setCenterAndFit(point);
   }
 
-  const title = t(siteId ? 'sites.edit' : 'sites.editor.newTitle');
+  const title = t(siteId ? 'sites.editor.editTitle' : 'sites.editor.newTitle');
   const locateProps = { ...locateAction, icon: GpsIcon, label: t('sites.editor.useOwnPosition') };
   const archiveButton = siteId && (
     <RemoveRecordButton
-      icon={ArchiveIcon}
       label={t('sites.editor.archive')}
       title={t('sites.editor.archiveTitle', { name: options.initialDetails.name })}
       text={t('sites.editor.archiveText')}

@@ -8,7 +8,7 @@ import { Screen } from '../../../../common/Screen';
 import { Card } from '../../../../components/Card';
 import { NoSearchResults } from '../../../../components/EmptyState';
 import { IconButton } from '../../../../components/IconButton';
-import { AddIcon, ClipboardTextIcon } from '../../../../components/icons';
+import { AddIcon } from '../../../../components/icons';
 import { SearchField } from '../../../../components/SearchField';
 import { combineQueries } from '../../../../data/queries/combineQueries';
 import { useHasPermission } from '../../../../data/session/sessionContexts';
@@ -28,7 +28,6 @@ export function SiteList({ title, header, position, onSitePress }: SiteListProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManageSites = useHasPermission('sites.manage');
-  const canManageTemplates = useHasPermission('checklists.manage');
   const sitesQuery = useSiteSummaries();
   const [searchText, setSearchText] = useState('');
   const searchSites = useMemo(() => createSearchIndex(sitesQuery.data ?? [], ({ name }) => name), [sitesQuery.data]);
@@ -38,18 +37,7 @@ export function SiteList({ title, header, position, onSitePress }: SiteListProps
     <Screen
       title={title}
       subtitle={formatSitesSubtitle(t, sitesQuery.data)}
-      actions={
-        <>
-          {canManageTemplates && (
-            <IconButton
-              icon={ClipboardTextIcon}
-              label={t('sites.templates.title')}
-              onPress={() => navigation.navigate('ChecklistTemplates')}
-            />
-          )}
-          {canManageSites && <IconButton icon={AddIcon} label={t('sites.add')} onPress={handleAddPress} />}
-        </>
-      }
+      actions={canManageSites && <IconButton icon={AddIcon} label={t('sites.add')} onPress={handleAddPress} />}
       toolbar={<SearchField value={searchText} onChangeText={setSearchText} />}
     >
       <QueryList

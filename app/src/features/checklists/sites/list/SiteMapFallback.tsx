@@ -6,9 +6,12 @@ import { View } from 'react-native';
 import { LocationProblemNotice } from '../../../../common/location/LocationProblemNotice';
 import { useLivePosition } from '../../../../common/location/useLivePosition';
 import { BottomSheet } from '../../../../components/BottomSheet';
-import { MapIcon } from '../../../../components/icons';
+import { Card } from '../../../../components/Card';
+import { ClipboardTextIcon, MapIcon } from '../../../../components/icons';
 import { layoutStyles } from '../../../../components/layoutStyles';
+import { ListRow } from '../../../../components/ListRow';
 import { Notice } from '../../../../components/Notice';
+import { useHasPermission } from '../../../../data/session/sessionContexts';
 import { SiteChecklists, SiteDistanceText, SitePresenceChip, useSiteActions } from '../siteDetails';
 import { useSiteSummaries, type SiteSummary } from '../useSiteSummaries';
 import { SiteList } from './SiteList';
@@ -38,6 +41,7 @@ export function SiteMapFallback({ siteId }: { siteId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const canManageTemplates = useHasPermission('checklists.manage');
   const livePosition = useLivePosition();
   const selectedSite = useSiteSummaries().data?.find(({ id }) => id === siteId);
   const selectSite = useCallback((id?: string) => navigation.navigate('SiteMap', { siteId: id }), [navigation]);
@@ -57,6 +61,17 @@ export function SiteMapFallback({ siteId }: { siteId?: string }): ReactNode {
               text={t('sites.map.unavailableText')}
             />
             <LocationProblemNotice livePosition={livePosition} />
+            {canManageTemplates && (
+              <Card variant="row" onPress={() => navigation.navigate('ChecklistTemplates')}>
+                <ListRow
+                  icon={ClipboardTextIcon}
+                  tone="neutral"
+                  title={t('sites.templates.title')}
+                  subtitle={t('sites.templates.subtitle')}
+                  hasChevron
+                />
+              </Card>
+            )}
           </>
         }
       />

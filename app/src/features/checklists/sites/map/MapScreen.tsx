@@ -9,7 +9,6 @@ import { ScreenHeader, type ScreenHeaderProps } from '../../../../components/Scr
 import { useIsKeyboardVisible } from '../../../../components/useIsKeyboardVisible';
 import type { MapViewProps } from '../../../../services/MapService';
 import { useServices } from '../../../../services/Services';
-import { getMapColors } from '../../../../theme/mapColors';
 import { GAP, GUTTER, useTheme } from '../../../../theme/theme';
 
 /** The height of map that the panel always leaves visible. */
@@ -27,7 +26,7 @@ interface MapScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
 /** The frame of a screen whose map fills the display, under the header and a floating panel. */
 export function MapScreen({ map, controls, children, ...headerProps }: MapScreenProps): ReactNode {
   const { MapView } = useServices().map;
-  const { land } = getMapColors(useTheme().isDark);
+  const { background } = useTheme().colors;
   const navigation = useNavigation();
   const safeArea = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -36,14 +35,18 @@ export function MapScreen({ map, controls, children, ...headerProps }: MapScreen
   const [bottom, setBottom] = useState(0);
 
   return (
-    <View style={[styles.screen, { backgroundColor: land }]}>
+    <View style={styles.screen}>
       {map.bounds && <MapView {...map} bounds={map.bounds} insets={{ top, bottom }} />}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View
           onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
           style={[styles.top, { paddingTop: Math.max(safeArea.top, GAP) + 6 }]}
         >
-          <LinearGradient colors={[land, `${land}E6`, `${land}00`]} locations={[0, 0.6, 1]} style={styles.gradient} />
+          <LinearGradient
+            colors={[background, `${background}E6`, `${background}00`]}
+            locations={[0, 0.66, 1]}
+            style={styles.gradient}
+          />
           <OfflineBanner />
           <ScreenHeader {...headerProps} onBack={navigation.goBack} />
         </View>
@@ -71,8 +74,8 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
-    gap: 8,
-    paddingHorizontal: 8,
+    gap: 6,
+    paddingHorizontal: 4,
     zIndex: 1,
     pointerEvents: 'box-none',
   },

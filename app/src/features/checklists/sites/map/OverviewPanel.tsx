@@ -45,10 +45,14 @@ function OverviewHeader({ sites }: Pick<OverviewPanelProps, 'sites'>): ReactNode
   );
 }
 
-/** Shown while no site is selected: today's total progress and the nearest sites. */
+/** Shown while no site is selected: today's total progress and the nearest sites, unfinished ones first. */
 export function OverviewPanel({ sites, livePosition, onSitePress }: OverviewPanelProps): ReactNode {
   const { position, problem } = livePosition;
-  const nearestSites = (position ? sortByDistance(sites, position) : sites).slice(0, NEAREST_SITE_COUNT);
+  const sortedSites = position ? sortByDistance(sites, position) : sites;
+  const nearestSites = [
+    ...sortedSites.filter(({ doneCount, totalCount }) => doneCount < totalCount),
+    ...sortedSites.filter(({ doneCount, totalCount }) => doneCount === totalCount),
+  ].slice(0, NEAREST_SITE_COUNT);
 
   return (
     <MapPanel header={<OverviewHeader sites={sites} />}>

@@ -35,27 +35,20 @@ export function SiteMap({ params }: { params: { siteId?: string } | undefined })
 
   function handleAddPress(): void {
     navigation.navigate('SiteEditor', { center: point ?? position ?? undefined, initialBounds: bounds ?? undefined });
-    if (point) selection.selectPoint();
+    if (point) selection.clearSelection();
   }
 
   return (
     <MapScreen
       title={t('sites.title')}
       subtitle={formatSitesSubtitle(t, sites)}
-      actions={
-        <>
-          {hasSites && (
-            <IconButton icon={SearchIcon} label={t('sites.search')} onPress={() => navigation.navigate('SiteList')} />
-          )}
-          {canManageSites && <IconButton icon={AddIcon} label={t('sites.add')} onPress={handleAddPress} />}
-        </>
-      }
+      actions={canManageSites && <IconButton icon={AddIcon} label={t('sites.add')} onPress={handleAddPress} />}
       map={{
         bounds,
         pins: point ? [...sitePins, createDraftPin(t, point, DEFAULT_SITE_RADIUS_METERS)] : sitePins,
         ownPosition: position,
         onPinPress: selection.selectSite,
-        onPress: (pressedPoint) => selection.selectPoint(canManageSites ? pressedPoint : undefined),
+        onPress: canManageSites ? selection.selectPoint : selection.clearSelection,
       }}
       controls={
         <>
@@ -69,7 +62,10 @@ export function SiteMap({ params }: { params: { siteId?: string } | undefined })
           )}
           <View style={layoutStyles.fill} />
           {hasSites && (
-            <MapButton icon={MaximizeIcon} label={t('sites.map.showAll')} onPress={selection.showAllSites} />
+            <>
+              <MapButton icon={SearchIcon} label={t('sites.search')} onPress={() => navigation.navigate('SiteList')} />
+              <MapButton icon={MaximizeIcon} label={t('sites.map.showAll')} onPress={selection.showAllSites} />
+            </>
           )}
           <MapButton icon={GpsIcon} tone="info" label={t('sites.map.locate')} {...locateAction} />
         </>

@@ -49,7 +49,7 @@ export function SiteMapPanel({ sitesQuery, selection, livePosition, onAddPress }
               icon={ChevronDownIcon}
               variant="secondary"
               label={t('common.close')}
-              onPress={selection.selectPoint}
+              onPress={selection.clearSelection}
             />
           }
         />

@@ -10,12 +10,15 @@ import type { SiteSummary } from '../useSiteSummaries';
 const MAX_CAPTION_COUNT = 12;
 
 export function createSitePins(t: TFunction, sites: readonly SiteSummary[], selectedSiteId?: string): MapPin[] {
+  const hasChecklists = sites.some(({ status }) => status !== 'idle');
+
   return sites.map((site) => {
     const { id, name, lat, lng, radiusM, status } = site;
     const isSelected = id === selectedSiteId;
     const caption = isSelected || sites.length <= MAX_CAPTION_COUNT ? name : undefined;
     const pin = { id, lat, lng, radiusM, label: name, caption, isSelected, ...SITE_APPEARANCES[status] };
-    if (status === 'idle') return pin;
+    // The neutral tone only sets idle sites apart from busy ones.
+    if (status === 'idle') return hasChecklists ? pin : { ...pin, tone: 'accent' };
 
     return {
       ...pin,

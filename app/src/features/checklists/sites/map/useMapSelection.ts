@@ -1,9 +1,10 @@
 import { calculateMapBounds, findContainingCircle, type Coordinates, type MapBounds } from '@kezek/domain';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { useSites } from '../../../../data/useSites';
-import { calculateNeighborhoodBounds, calculateSiteBounds, DEFAULT_MAP_BOUNDS } from './siteBounds';
+import { calculateSiteBounds, DEFAULT_MAP_BOUNDS } from './siteBounds';
 
-const POSITION_VIEW_RADIUS_METERS = 200;
+const POINT_VIEW_RADIUS_METERS = 200;
 
 interface SelectionState {
   bounds: MapBounds;
@@ -15,15 +16,16 @@ interface SelectionState {
 export interface MapSelection extends Omit<SelectionState, 'bounds'> {
   /** Null until the sites are loaded. */
   bounds: MapBounds | null;
+  /** Stable across renders, because every pin receives it. */
   selectSite: (siteId: string) => void;
-  /** With no `point`, clears the selection. The camera does not move. */
-  selectPoint: (point?: Coordinates) => void;
+  selectPoint: (point: Coordinates) => void;
+  clearSelection: () => void;
   showAllSites: () => void;
   showPosition: (position: Coordinates) => void;
 }
 
-function calculatePositionBounds(position: Coordinates): MapBounds {
-  return calculateMapBounds([{ ...position, radiusM: POSITION_VIEW_RADIUS_METERS }]);
+function calculatePointBounds(point: Coordinates): MapBounds {
+  return calculateMapBounds([{ ...point, radiusM: POINT_VIEW_RADIUS_METERS }]);
 }
 
 /**
@@ -32,38 +34,35 @@ function calculatePositionBounds(position: Coordinates): MapBounds {
  */
 export function useMapSelection(params: { siteId?: string } | undefined, position: Coordinates | null): MapSelection {
   const sites = useSites().data;
+  const isNarrowScreen = useIsNarrowScreen();
   const [state, setState] = useState<SelectionState | null>(null);
-  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  const [previousParams, setPreviousParams] = useState(params);
+  // Pending until the site is loaded: one that was just saved can arrive after the navigation that names it.
+  const [requestedSiteId, setRequestedSiteId] = useState(params?.siteId);
+  const requestedSite = sites?.find(({ id }) => id === requestedSiteId);
   const allSitesBounds = useMemo(() => (sites?.length ? calculateMapBounds(sites) : DEFAULT_MAP_BOUNDS), [sites]);
 
-  // A site that was just saved can arrive after the navigation that names it.
-  const requestedSite = params === appliedParams ? undefined : sites?.find(({ id }) => id === params?.siteId);
-  if (requestedSite) {
-    setAppliedParams(params);
-    setState({ siteId: requestedSite.id, bounds: calculateSiteBounds(requestedSite) });
+  if (params !== previousParams) {
+    setPreviousParams(params);
+    setRequestedSiteId(params?.siteId);
+  } else if (requestedSite) {
+    setRequestedSiteId(undefined);
+    setState({ siteId: requestedSite.id, bounds: calculateSiteBounds(requestedSite, position ? [position] : []) });
   } else if (!state && sites && position) {
-    const currentSite = findContainingCircle(sites, position);
-    if (currentSite) setState({ siteId: currentSite.id, bounds: calculateNeighborhoodBounds(currentSite, sites) });
-    else setState({ bounds: sites.length > 0 ? allSitesBounds : calculatePositionBounds(position) });
+    const site = findContainingCircle(sites, position);
+    if (site) setState({ siteId: site.id, bounds: calculateSiteBounds(site, isNarrowScreen ? [] : sites) });
+    else setState({ bounds: sites.length > 0 ? allSitesBounds : calculatePointBounds(position) });
   }
-
-  const selectSite = useCallback(
-    (siteId: string) => {
-      const site = sites?.find(({ id }) => id === siteId);
-      if (site) setState({ siteId, bounds: calculateSiteBounds(site) });
-    },
-    [sites],
-  );
 
   const bounds = state?.bounds ?? allSitesBounds;
   return {
     ...state,
     bounds: sites ? bounds : null,
-    selectSite,
-    selectPoint: (point) => setState({ bounds, point }),
+    selectSite: setRequestedSiteId,
+    selectPoint: (point) => setState({ point, bounds: calculatePointBounds(point) }),
+    clearSelection: () => setState({ bounds }),
     // A copy, because only a new object moves the camera.
     showAllSites: () => setState({ bounds: { ...allSitesBounds } }),
-    showPosition: (ownPosition) =>
-      setState((current) => ({ ...current, bounds: calculatePositionBounds(ownPosition) })),
+    showPosition: (ownPosition) => setState((current) => ({ ...current, bounds: calculatePointBounds(ownPosition) })),
   };
 }

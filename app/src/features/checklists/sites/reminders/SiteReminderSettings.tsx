@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { LocationOffIcon, RadarIcon } from '../../../../components/icons';
+import { LocationOffIcon, LocationTickIcon } from '../../../../components/icons';
 import { Notice } from '../../../../components/Notice';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { useHasPermission, useSession } from '../../../../data/session/sessionContexts';
@@ -46,7 +46,7 @@ export function SiteReminderSettings(): ReactNode {
   return (
     <Card variant="row">
       <SwitchRow
-        icon={RadarIcon}
+        icon={LocationTickIcon}
         title={t('sites.reminders.title')}
         subtitle={t(business.siteRemindersAllowed ? 'sites.reminders.subtitle' : 'sites.reminders.notAllowed')}
         isDisabled={!business.siteRemindersAllowed}

@@ -1,7 +1,7 @@
 import { MAX_REMINDER_SITE_COUNT, type Coordinates } from '@kezek/domain';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsForeground } from '../../../../data/connectivity/ConnectivityProvider';
+import { useIsForeground, useReconnectCount } from '../../../../data/connectivity/ConnectivityProvider';
 import { useSession, useSignOutListener } from '../../../../data/session/sessionContexts';
 import { useSites } from '../../../../data/useSites';
 import type { Geofence } from '../../../../services/GeofenceService';
@@ -42,13 +42,15 @@ function useRequiredGeofences(): Geofence[] | null {
 /** Keeps the phone's geofences equal to the sites that need a reminder. */
 export function useSiteReminders(): void {
   const { geofences } = useServices();
+  const reconnectCount = useReconnectCount();
   // The list is rebuilt on each render; its JSON changes only when the geofences do.
   const serializedGeofences = JSON.stringify(useRequiredGeofences());
 
+  // Android drops geofences while location is switched off, so each return to the foreground registers them again.
   useEffect(() => {
     const requiredGeofences: Geofence[] | null = JSON.parse(serializedGeofences);
     if (requiredGeofences) void geofences.setGeofences(requiredGeofences);
-  }, [geofences, serializedGeofences]);
+  }, [geofences, serializedGeofences, reconnectCount]);
 
   useSignOutListener(useCallback(() => void geofences.setGeofences([]), [geofences]));
 }

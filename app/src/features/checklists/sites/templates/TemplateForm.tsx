@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../../../common/forms/useSchemaForm';
 import { Screen, ScrollContent } from '../../../../common/Screen';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { TickCircleIcon, TrashIcon } from '../../../../components/icons';
+import { TickCircleIcon } from '../../../../components/icons';
 import { SectionTitle } from '../../../../components/SectionTitle';
 import { useCommand } from '../../../../data/commands/useCommand';
 import { useOfflineReason } from '../../../../data/connectivity/ConnectivityProvider';
@@ -61,7 +61,6 @@ export function TemplateForm({ template, isForSiteEditor }: TemplateFormProps): 
       actions={
         template && (
           <RemoveRecordButton
-            icon={TrashIcon}
             label={t('sites.templates.delete')}
             title={t('sites.templates.deleteTitle', { name: template.title })}
             text={t('sites.templates.deleteText')}

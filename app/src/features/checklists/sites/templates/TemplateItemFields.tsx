@@ -12,12 +12,14 @@ import { FormTextField } from '../../../../common/forms/FormTextField';
 import { ActionSheet, type SheetAction } from '../../../../components/ActionSheet';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { ChipGroup } from '../../../../components/ChipGroup';
 import { IconButton } from '../../../../components/IconButton';
 import { AddIcon, ArrowDownIcon, ArrowUpIcon, MoreIcon, TrashIcon } from '../../../../components/icons';
 import { layoutStyles } from '../../../../components/layoutStyles';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { useServices } from '../../../../services/Services';
 import { showToast } from '../../../../services/showToast';
+
+const MAX_SINGLE_LINE_LENGTH = 30;
 
 export function createBlankItem(id: string): ChecklistItem {
   return { id, text: '', type: 'bool' };
@@ -62,13 +64,14 @@ export function TemplateItemFields({ control, getItem }: TemplateItemFieldsProps
 
   return (
     <>
-      {fields.map(({ id }, index) => (
+      {fields.map(({ id, text }, index) => (
         <Card key={id}>
           <FormTextField
             control={control}
             name={`items.${index}.text`}
             label={formatItemLabel(index)}
             placeholder={t('sites.templates.itemPlaceholder')}
+            multiline={text.length > MAX_SINGLE_LINE_LENGTH}
           />
           <View style={layoutStyles.row}>
             <View style={layoutStyles.fill}>
@@ -76,8 +79,7 @@ export function TemplateItemFields({ control, getItem }: TemplateItemFieldsProps
                 control={control}
                 name={`items.${index}.type`}
                 render={({ field: { value, onChange } }) => (
-                  <ChipGroup
-                    variant="field"
+                  <SegmentedControl
                     options={CHECKLIST_ITEM_TYPES.map((type) => ({
                       value: type,
                       label: t(`sites.templates.itemTypes.${type}`),

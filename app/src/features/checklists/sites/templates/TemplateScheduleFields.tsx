@@ -6,6 +6,7 @@ import { ChipGroup } from '../../../../components/ChipGroup';
 import { DateTimeField } from '../../../../components/DateTimeField';
 import { Field } from '../../../../components/Field';
 import { LocationIcon } from '../../../../components/icons';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { useBusinessDate } from '../../../../data/useNow';
 import { useScheduleFormatters } from './useScheduleFormatters';
@@ -39,11 +40,10 @@ export function TemplateScheduleFields({ control }: { control: Control<Checklist
       </Field>
       {repeat.value === 'weekly' && (
         <Field label={t('sites.templates.weekday')}>
-          <ChipGroup
-            variant="field"
-            options={ISO_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, 'weekdayShort') }))}
-            value={weekday.value}
-            onChange={weekday.onChange}
+          <SegmentedControl
+            options={ISO_WEEKDAYS.map((day) => ({ value: String(day), label: formatWeekday(day, 'weekdayShort') }))}
+            value={String(weekday.value)}
+            onChange={(day) => weekday.onChange(Number(day))}
           />
         </Field>
       )}
