@@ -7,6 +7,7 @@ import { DiscardGuard } from '../../common/forms/DiscardGuard';
 import { FormTextField } from '../../common/forms/FormTextField';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
 import { PhotoField } from '../../common/photos/PhotoField';
+import { useIsPickingPhotos } from '../../common/photos/usePhotoPicker';
 import { usePhotoUploader } from '../../common/photos/usePhotoUploader';
 import { Screen, ScrollContent } from '../../common/Screen';
 import { Button } from '../../components/Button';
@@ -32,6 +33,7 @@ export function WalkInPassScreen(): ReactNode {
   const { uploadPhotos, deleteLocalPhotos } = usePhotoUploader();
   const { control, handleSubmit, setError, formState } = useSchemaForm(walkInPassSchema, DEFAULT_VALUES);
   const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const isPickingPhotos = useIsPickingPhotos();
   const isSavedRef = useRef(false);
 
   function handleSuccess(): void {
@@ -66,7 +68,7 @@ export function WalkInPassScreen(): ReactNode {
         <Button
           label={t('passes.recordEntry')}
           icon={LoginIcon}
-          isLoading={formState.isSubmitting || createPass.isPending}
+          isLoading={isPickingPhotos || formState.isSubmitting || createPass.isPending}
           disabledReason={offlineReason}
           onPress={() => handleSubmit(submitVisitor)()}
         />
