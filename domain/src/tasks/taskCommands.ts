@@ -14,7 +14,7 @@ import { MAX_TASK_TITLE_LENGTH, TASK_PRIORITIES } from './task';
 const taskReferenceSchema = z.object({ taskId: idSchema });
 const contentShape = { text: z.string().trim().max(MAX_TEXT_LENGTH).default(''), photoIds: photoIdsSchema.default([]) };
 
-export const newTaskSchema = z.object({
+const newTaskSchema = z.object({
   ...contentShape,
   title: createTextSchema(MAX_TASK_TITLE_LENGTH).transform((title) => title.replace(/\s+/g, ' ')),
   assigneeId: idSchema,
