@@ -13,9 +13,10 @@ function readOutputJson(path: string) {
 export function exportPhoneBundles() {
   execFileSync(
     'npx',
-    ['expo', 'export', 'app', '--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
+    ['expo', 'export', '--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
     {
-      stdio: ['ignore', 'ignore', 'inherit'],
+      cwd: 'app',
+      stdio: 'inherit',
       env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
