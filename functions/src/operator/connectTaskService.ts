@@ -20,7 +20,7 @@ export const connectTaskService = defineOperatorCommand({
     const connection = parseInput(taskServiceConnectionSchema, {
       baseUrl: options.url,
       // An option would put the key in the process list and in npm's log.
-      apiKey: requireSetting('TASK_SERVICE_API_KEY'),
+      apiKey: requireSetting('TASK_SERVICE_API_KEY', process.env.TASK_SERVICE_API_KEY),
       projectId: options.project,
       inProgressStatusId: options['in-progress-status'],
       finishedStatusId: options['finished-status'],

@@ -5,7 +5,9 @@ import { runOperatorCommand } from './runOperatorCommand';
 
 /** Authenticates with the operator's application default credentials. */
 function connectToFirestore(): Firestore {
-  return getFirestore(initializeApp({ projectId: requireSetting('GOOGLE_CLOUD_PROJECT') }));
+  return getFirestore(
+    initializeApp({ projectId: requireSetting('GOOGLE_CLOUD_PROJECT', process.env.GOOGLE_CLOUD_PROJECT) }),
+  );
 }
 
 runOperatorCommand(process.argv.slice(2), connectToFirestore).then(console.log, (error: Error) => {

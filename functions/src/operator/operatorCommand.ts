@@ -31,9 +31,7 @@ export const moduleListSchema = z
   })
   .pipe(z.array(z.enum(MODULE_NAMES)));
 
-export function requireSetting(name: string): string {
-  const value = process.env[name];
-
+export function requireSetting(name: string, value: string | undefined): string {
   if (!value) throw new CommandError('invalid_input', `The environment variable ${name} is missing.`);
   return value;
 }
