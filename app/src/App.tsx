@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashScreen } from './common/CrashScreen';
@@ -30,13 +29,11 @@ export function App({ services }: { services: Services }): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <DeviceSettingsProvider initialSettings={initialSettings}>
             <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <ConnectivityProvider>
-                <SessionProvider signedOutContent={<SignInScreen />}>
-                  <SignedInApp />
-                </SessionProvider>
-              </ConnectivityProvider>
-            </ErrorBoundary>
+            <ConnectivityProvider>
+              <SessionProvider signedOutContent={<SignInScreen />} CrashComponent={CrashScreen}>
+                <SignedInApp />
+              </SessionProvider>
+            </ConnectivityProvider>
             <ToastHost />
           </DeviceSettingsProvider>
         </SafeAreaProvider>

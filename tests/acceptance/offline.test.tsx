@@ -12,6 +12,37 @@ function listStorageKeys(phone, pattern) {
   return [...phone.fakes.storage.entries.keys()].filter((key) => pattern.test(key));
 }
 
+function readStoredCache(phone) {
+  return JSON.parse(phone.fakes.storage.entries.get(listStorageKeys(phone, /\/cache$/)[0]));
+}
+
+/** Replaces the next read of the cache. Editing the entry would race with a throttled save from before `kill`. */
+function stubNextCacheRead({ fakes: { storage } }, readCache) {
+  const getItem = storage.getItem.bind(storage);
+  storage.getItem = (key) => {
+    if (!key.endsWith('/cache')) return getItem(key);
+    storage.getItem = getItem;
+    return readCache();
+  };
+}
+
+/** Loads the Alerts list, stops the app, and applies `stateChanges` to that list in the stored cache. */
+async function createCachedAlertsFixture(stateChanges) {
+  const phone = await launchApp((await createRestaurantFixture()).waiter);
+  await phone.pressControl('Alerts');
+  await phone.waitUntilCached('"lastSection":"Alerts"');
+  await phone.waitUntilCached('"collection":"notifications","limit":30');
+  await phone.kill();
+
+  const cache = readStoredCache(phone);
+  const { state } = cache.value.clientState.queries.find(({ queryHash }) =>
+    queryHash.includes('"notifications","limit":30'),
+  );
+  Object.assign(state, stateChanges);
+  stubNextCacheRead(phone, async () => JSON.stringify(cache));
+  return phone;
+}
+
 async function startOfflineWithThreeCachedOrders() {
   const fixture = await createRestaurantFixture();
   const orders = [];
@@ -69,6 +100,15 @@ describe('a cold start with no network', () => {
 
     expect(await phone.screen.findByText('Not loaded yet')).toBeOnTheScreen();
   });
+
+  test('gives the age of the shown list, although other lists are newer', async () => {
+    const phone = await createCachedAlertsFixture({ dataUpdatedAt: Date.parse('2025-12-01T09:00+05:00') });
+
+    phone.disconnect();
+    phone.launch();
+
+    expect(await phone.screen.findByText(/showing data from .*2025, 09:00$/)).toBeOnTheScreen();
+  });
 });
 
 describe('losing the connection', () => {
@@ -108,6 +148,31 @@ describe('losing the connection', () => {
     Object.values(phone.proxies).forEach((proxy) => proxy.setMode('forward'));
 
     await waitFor(() => expect(phone.screen.queryByText(OFFLINE_BANNER_PATTERN)).not.toBeOnTheScreen());
+  });
+
+  test('dates unchanged data by the latest server reply', async () => {
+    const { business, phone } = await launchWithQueuedCall();
+    const renamedAt = Date.now();
+    await business.update({ name: 'Shai' });
+    await phone.screen.findByText('Waiter · Shai');
+
+    phone.disconnect();
+
+    await waitFor(() => {
+      const { queries } = readStoredCache(phone).value.clientState;
+      const { state } = queries.find(({ queryKey }) => queryKey[1].collection === 'calls');
+      expect(state.dataUpdatedAt).toBeGreaterThanOrEqual(renamedAt);
+    });
+  });
+
+  test('receives a call after a move from Wi-Fi to mobile data', async () => {
+    const { business, phone } = await launchWithQueuedCall();
+    phone.proxies.firestore.stallOpenConnections();
+
+    phone.fakes.network.setConnected(true);
+    await addGuestCall(business, '8');
+
+    expect(await phone.findControl('Take: Table 8')).toBeOnTheScreen();
   });
 
   test('reports success, not a conflict, on Retry after a lost reply', async () => {
@@ -163,15 +228,27 @@ describe('after one waiter signs out and another signs in on the same phone', ()
 });
 
 test.each([
-  ['truncated', '{"formatVersion":1,"value":{"timest'],
-  ['of the wrong shape', '{"formatVersion":1,"value":{"clientState":{"queries":7}}}'],
-])('starts with the draft intact when the stored cache is %s', async (_description, cacheText) => {
+  ['truncated', async () => '{"formatVersion":1,"value":{"timest'],
+  ['of the wrong shape', async () => '{"formatVersion":1,"value":{"clientState":{"queries":7}}}'],
+  ['unreadable', () => Promise.reject(new Error('Row too big to fit into CursorWindow'))],
+])('starts with the draft intact when the stored cache is %s', async (_description, readCache) => {
   const { phone } = await createDraftFixture();
   await phone.kill();
-  phone.fakes.storage.entries.set(listStorageKeys(phone, /\/cache$/)[0], cacheText);
+  stubNextCacheRead(phone, readCache);
 
   phone.launch();
   await phone.pressControl('Orders');
 
   expect(await phone.findControl(/^Table 4,/)).toHaveTextContent(/Draft/);
+});
+
+test('restarts on Home after a cached record of the last section fails to render', async () => {
+  const phone = await createCachedAlertsFixture({ data: [{ id: 'no-params', type: 'calls.created', at: Date.now() }] });
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  phone.launch();
+
+  await phone.pressControl('Restart');
+
+  expect(await phone.screen.findByText('Hello, Aigerim')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });

@@ -121,6 +121,7 @@ describe('a session', () => {
 
   test.each([
     ['role is changed', { roles: ['cook'], sessionVersion: 2 }],
+    ['PIN is reset', { sessionVersion: 2 }],
     ['account is deactivated', { isActive: false, sessionVersion: 2 }],
   ])("ends with an explanation when the employee's %s", async (_description, changes) => {
     const { business, waiter } = await createWaiterFixture();

@@ -68,3 +68,13 @@ test('home without work, and settings', async ({ phone }) => {
   await phone.waitForText(t('errors.session_ended'));
   await phone.captureScreen('sign-in-session-ended');
 });
+
+test('render error', async ({ phone }) => {
+  const business = await createTestBusiness({ enabledModules: ['calls'] });
+  const waiter = await business.addEmployee({ roles: ['waiter'] });
+  await phone.signIn(waiter);
+
+  await business.collections.employees.doc(waiter.id).update({ name: null });
+  await phone.waitForText(phone.t('common.crash.text'));
+  await phone.captureScreen('crash');
+});

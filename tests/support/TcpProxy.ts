@@ -11,6 +11,7 @@ type ProxyMode = 'forward' | 'reset' | 'blackhole' | 'dropReplies';
 export class TcpProxy {
   onReply?: (chunk: Buffer) => void;
   private mode: ProxyMode = 'forward';
+  private stalledSockets = new Set<Socket>();
   private readonly clientSockets = new Set<Socket>();
   private readonly server = createServer((client) => this.handleConnection(client));
   private readonly targetPort: number;
@@ -38,16 +39,22 @@ export class TcpProxy {
     this.mode = mode;
   }
 
+  /** Discards the traffic of the open connections and forwards new ones, as a change of network does. */
+  stallOpenConnections() {
+    this.stalledSockets = new Set(this.clientSockets);
+  }
+
   private handleConnection(client: Socket) {
     if (this.mode === 'reset') {
       client.resetAndDestroy();
       return;
     }
 
+    const getMode = () => (this.stalledSockets.has(client) ? 'blackhole' : this.mode);
     const upstream = connect({ port: this.targetPort, host: '127.0.0.1', noDelay: true });
     this.clientSockets.add(client.setNoDelay());
 
-    client.on('data', (chunk) => this.mode !== 'blackhole' && upstream.write(chunk));
+    client.on('data', (chunk) => getMode() !== 'blackhole' && upstream.write(chunk));
     client.on('error', () => client.destroy());
     client.on('close', () => {
       this.clientSockets.delete(client);
@@ -56,10 +63,10 @@ export class TcpProxy {
 
     upstream.on('data', (chunk) => {
       this.onReply?.(chunk);
-      if (this.mode === 'forward') client.write(chunk);
-      if (this.mode === 'dropReplies') client.destroy();
+      if (getMode() === 'forward') client.write(chunk);
+      if (getMode() === 'dropReplies') client.destroy();
     });
     upstream.on('error', () => client.destroy());
-    upstream.on('end', () => this.mode !== 'blackhole' && client.end());
+    upstream.on('end', () => getMode() !== 'blackhole' && client.end());
   }
 }

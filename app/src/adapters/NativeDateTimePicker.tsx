@@ -1,6 +1,6 @@
 import { getCalendarDate, getInstant, getTimeOfDay } from '@kezek/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLocale } from '../i18n/useLocale';
 import type { DateTimePickerProps } from '../services/DateTimePicker';
@@ -9,31 +9,56 @@ import type { DateTimePickerProps } from '../services/DateTimePicker';
 const PICKER_TIMEZONE = 'UTC';
 const TIME_PICKER_DATE = '2027-01-01';
 
-/** A dialog on Android and an inline wheel on iOS. */
-export function NativeDateTimePicker({ mode, value, onChange, onClose }: DateTimePickerProps): ReactNode {
-  const locale = useLocale();
-  const isDialog = Platform.OS === 'android';
-  const instant =
-    mode === 'date'
-      ? getInstant(value, '12:00', PICKER_TIMEZONE)
-      : getInstant(TIME_PICKER_DATE, value, PICKER_TIMEZONE);
+type PickerMode = DateTimePickerProps['mode'];
 
-  function handleValueChange(_event: unknown, date: Date): void {
-    const formatValue = mode === 'date' ? getCalendarDate : getTimeOfDay;
-    if (isDialog) onClose();
-    onChange(formatValue(date.getTime(), PICKER_TIMEZONE));
-  }
+function parseValue(mode: PickerMode, value: string): Date {
+  const [date, timeOfDay] = mode === 'date' ? [value, '12:00'] : [TIME_PICKER_DATE, value];
+  return new Date(getInstant(date, timeOfDay, PICKER_TIMEZONE));
+}
+
+function formatValue(mode: PickerMode, date: Date): string {
+  const formatInstant = mode === 'date' ? getCalendarDate : getTimeOfDay;
+  return formatInstant(date.getTime(), PICKER_TIMEZONE);
+}
+
+/** The library's component resets the open dialog to `value` whenever a render passes it a new callback. */
+function AndroidPickerDialog({ mode, value, onChange, onClose }: DateTimePickerProps): null {
+  const handleDismiss = useEffectEvent(onClose);
+  const handleConfirm = useEffectEvent((date: Date) => {
+    onClose();
+    onChange(formatValue(mode, date));
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: parseValue(mode, value),
+      timeZoneName: PICKER_TIMEZONE,
+      is24Hour: true,
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value]);
+
+  return null;
+}
+
+function IosPickerWheel({ mode, value, onChange }: DateTimePickerProps): ReactNode {
+  const locale = useLocale();
 
   return (
     <DateTimePicker
       mode={mode}
-      value={new Date(instant)}
+      value={parseValue(mode, value)}
       timeZoneName={PICKER_TIMEZONE}
-      display={isDialog ? 'default' : 'spinner'}
+      display="spinner"
       locale={locale === 'en' ? 'en-GB' : locale}
-      is24Hour
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onValueChange={(_event, date) => onChange(formatValue(mode, date))}
     />
   );
+}
+
+export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
+  return Platform.OS === 'android' ? <AndroidPickerDialog {...props} /> : <IosPickerWheel {...props} />;
 }

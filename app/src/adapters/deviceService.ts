@@ -38,6 +38,9 @@ export const deviceService: DeviceService = {
       // iOS reports "inactive" under a system prompt, while the app is still visible and running.
       if (state !== 'inactive') listener(state === 'active');
     });
+
+    // iOS starts the whole app in the background for a geofence event.
+    if (AppState.currentState === 'background') listener(false);
     return () => subscription.remove();
   },
 };

@@ -7,11 +7,13 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { LocationAccessProvider } from '../common/location/LocationAccessProvider';
+import type { Navigator } from '../common/NotificationPresenter';
 import { useSession } from '../data/session/sessionContexts';
 import { usePreferences, useUpdatePreferences } from '../data/usePreferences';
 import { AlertHost } from '../features/alerts';
 import { useTheme } from '../theme/theme';
 import { BackgroundTasks } from './BackgroundTasks';
+import { createAlertNavigator } from './createAlertNavigator';
 import { buildInitialState, getCurrentSection } from './lastSection';
 import { RootStack, type RootStackParamList } from './RootStack';
 
@@ -24,7 +26,7 @@ export function SignedInApp(): ReactNode {
   const updatePreferences = useUpdatePreferences();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [initialState] = useState(() => buildInitialState(session, lastSection));
-  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  const [alertNavigator, setAlertNavigator] = useState<Navigator | null>(null);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -43,10 +45,10 @@ export function SignedInApp(): ReactNode {
         theme={navigationTheme}
         initialState={initialState}
         onStateChange={handleStateChange}
-        onReady={() => setIsNavigationReady(true)}
+        onReady={() => setAlertNavigator(createAlertNavigator(navigationRef))}
       />
       <BackgroundTasks />
-      {isNavigationReady && <AlertHost navigator={navigationRef} />}
+      {alertNavigator && <AlertHost navigator={alertNavigator} />}
     </LocationAccessProvider>
   );
 }

@@ -5,9 +5,13 @@ import { MODULE_ROUTES } from '../common/modules';
 const MODULE_SECTIONS: string[] = Object.values(MODULE_ROUTES);
 const PERMANENT_TABS = ['Home', 'Alerts', 'Settings'];
 
+export function isModuleSection(routeName: string): boolean {
+  return MODULE_SECTIONS.includes(routeName);
+}
+
 /** The topmost open module, or else the selected tab. */
 export function getCurrentSection({ routes }: NavigationState): string {
-  const moduleRoute = routes.filter(({ name }) => MODULE_SECTIONS.includes(name)).at(-1);
+  const moduleRoute = routes.filter(({ name }) => isModuleSection(name)).at(-1);
   const tabState = routes[0]?.state;
   return moduleRoute?.name ?? tabState?.routes[tabState.index ?? 0]?.name ?? 'Home';
 }

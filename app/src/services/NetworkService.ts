@@ -1,4 +1,4 @@
 export interface NetworkService {
-  /** Reports the current link state and each change. Returns a function that unsubscribes. */
+  /** Reports the link's state now and at each change, including a change of network. Returns a function that unsubscribes. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }

@@ -1,10 +1,12 @@
 import { getHttpBaseUrl } from '../../../dev/emulatorConfig';
 import { fetchOperation } from '../../scenarios/createDriver';
+import { createEveningClock } from '../../support/createEveningClock';
 import { createFrontDeskFixture } from '../../support/frontDeskFixture';
 import { launchApp } from '../../support/TestPhone';
 
 test('check 12: a request that arrived while the phone was locked is in Alerts under today', async () => {
   const { business, employee } = await createFrontDeskFixture();
+  await business.update({ timezone: createEveningClock().timezone });
   const apiKey = await business.createApiKey();
   const phone = await launchApp(employee);
   phone.fakes.device.setForeground(false);

@@ -13,7 +13,7 @@ const MIN_CLOCK_OFFSET_MS = HEALTH_CHECK_TIMEOUT_MS;
 export interface ConnectivityState {
   isOnline: boolean;
   isForeground: boolean;
-  /** Incremented each time the listeners are restarted, after an outage or a return to the foreground. */
+  /** Incremented each time the listeners are restarted, after an outage, a change of network or a resume. */
   reconnectCount: number;
 }
 
@@ -29,6 +29,7 @@ export class ConnectivityMonitor {
   clockOffsetMs = 0;
   private readonly services: Services;
   private isRunning = false;
+  private isLinkConnected = false;
   private pendingCheckCount = 0;
 
   constructor(services: Services) {
@@ -76,8 +77,7 @@ export class ConnectivityMonitor {
       });
       // A Wi-Fi login page answers with HTML, which fails here.
       const { nowMs } = (await response.json()) as { nowMs: number };
-      const offsetMs = nowMs - Date.now();
-      this.clockOffsetMs = Math.abs(offsetMs) > MIN_CLOCK_OFFSET_MS ? offsetMs : 0;
+      this.updateClockOffset(nowMs, startedAt);
       this.reportServerReply();
     } catch {
       if (this.lastReplyAt <= startedAt) this.store.setState({ isOnline: false });
@@ -87,6 +87,14 @@ export class ConnectivityMonitor {
     }
   }
 
+  private updateClockOffset(serverNowMs: number, requestedAt: number): void {
+    // A reply that is read after the app was suspended holds an outdated `serverNowMs`.
+    if (Date.now() - requestedAt > HEALTH_CHECK_TIMEOUT_MS) return;
+
+    const offsetMs = serverNowMs - Date.now();
+    this.clockOffsetMs = Math.abs(offsetMs) > MIN_CLOCK_OFFSET_MS ? offsetMs : 0;
+  }
+
   private pollHealth(): void {
     const { isOnline, isForeground } = this.store.getState();
     const isIdle = Date.now() - this.lastReplyAt >= MAX_IDLE_MS && this.pendingCheckCount === 0;
@@ -94,6 +102,10 @@ export class ConnectivityMonitor {
   }
 
   private handleLinkChange(isConnected: boolean): void {
+    // After a move between Wi-Fi and mobile data the health check passes, but the old stream receives nothing.
+    if (isConnected && this.isLinkConnected) this.restartListeners();
+    this.isLinkConnected = isConnected;
+
     if (isConnected) void this.checkHealth();
     else this.store.setState({ isOnline: false });
   }

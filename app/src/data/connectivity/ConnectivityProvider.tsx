@@ -29,7 +29,7 @@ export function useIsForeground(): boolean {
   return useStore(useConnectivityMonitor().store, (state) => state.isForeground);
 }
 
-/** Changes after each outage and each return to the foreground. */
+/** Changes after each outage, change of network and return to the foreground. */
 export function useReconnectCount(): number {
   return useStore(useConnectivityMonitor().store, (state) => state.reconnectCount);
 }

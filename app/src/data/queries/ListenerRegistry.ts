@@ -37,6 +37,8 @@ export class ListenerRegistry {
   /** The error that ended a listener, by target hash. */
   readonly errorCodes = createStore<Record<string, FirestoreError['code'] | undefined>>(() => ({}));
   private readonly listenersByHash = new Map<string, Listener>();
+  /** The targets whose latest snapshot came from the server. */
+  private readonly syncedTargetsByHash = new Map<string, LiveTarget>();
   private readonly businessRef: DocumentReference;
   private readonly queryClient: QueryClient;
   private readonly monitor: ConnectivityMonitor;
@@ -73,6 +75,11 @@ export class ListenerRegistry {
     if (listener && this.errorCodes.getState()[hash]) listener.unsubscribe = this.listen(target);
   }
 
+  /** Call when snapshots stop arriving: the phone is offline or the app is in the background. */
+  markAllUnsynced(): void {
+    for (const hash of this.syncedTargetsByHash.keys()) this.markUnsynced(hash);
+  }
+
   stopAll(): void {
     for (const hash of this.listenersByHash.keys()) this.stopListener(hash);
   }
@@ -82,6 +89,18 @@ export class ListenerRegistry {
     clearTimeout(listener?.idleTimeout);
     listener?.unsubscribe();
     this.listenersByHash.delete(hash);
+    this.markUnsynced(hash);
+  }
+
+  /** Data was current until the latest server reply, however long ago it changed, so that becomes its `dataUpdatedAt`. */
+  private markUnsynced(hash: string): void {
+    const target = this.syncedTargetsByHash.get(hash);
+    if (!target) return;
+
+    this.syncedTargetsByHash.delete(hash);
+    this.queryClient.setQueryData(getQueryKey(target), (data: unknown) => data, {
+      updatedAt: this.monitor.lastReplyAt,
+    });
   }
 
   private listen(target: LiveTarget): () => void {
@@ -121,11 +140,13 @@ export class ListenerRegistry {
   }
 
   private publishSnapshot(target: LiveTarget, metadata: SnapshotMetadata, data: unknown): void {
+    const hash = hashKey([target]);
     // Offline, the first snapshot is empty with fromCache=true; publishing it would erase the stored list.
-    if (metadata.fromCache) return;
+    if (metadata.fromCache) return this.markUnsynced(hash);
 
     // Offline, a local write also raises a snapshot, which is no evidence of a connection.
     if (!metadata.hasPendingWrites && this.monitor.store.getState().isOnline) this.monitor.reportServerReply();
+    this.syncedTargetsByHash.set(hash, target);
     this.queryClient.setQueryData(getQueryKey(target), data);
   }
 }

@@ -66,7 +66,8 @@ export async function restoreQueryCache(
   const persister = createAsyncStoragePersister({
     key,
     storage: {
-      getItem: (itemKey) => storage.getItem(itemKey),
+      // A rejected read would leave the app on its splash screen.
+      getItem: (itemKey) => storage.getItem(itemKey).catch(() => null),
       removeItem: (itemKey) => storage.removeItem(itemKey),
       // Saves are throttled, so one can still be due after sign-out.
       setItem: (itemKey, value) => (isRemoved ? undefined : storage.setItem(itemKey, value)),

@@ -2,6 +2,7 @@ import type { Business, Employee } from '@kezek/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useServices } from '../../services/Services';
+import { useConnectivityMonitor } from '../connectivity/ConnectivityProvider';
 import { useLiveTarget } from '../queries/useLiveQuery';
 import type { Account } from './openAccount';
 import { AccountContext, SessionContext, useAccount, useAuthentication } from './sessionContexts';
@@ -30,8 +31,17 @@ function LiveSessionProvider({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function AccountProvider({ account, children }: { account: Account; children: ReactNode }): ReactNode {
+  const monitor = useConnectivityMonitor();
+
   useEffect(() => account.storedCache.startPersisting(), [account]);
   useEffect(() => () => account.listeners.stopAll(), [account]);
+  useEffect(
+    () =>
+      monitor.store.subscribe(({ isOnline, isForeground }) => {
+        if (!isOnline || !isForeground) account.listeners.markAllUnsynced();
+      }),
+    [monitor, account],
+  );
 
   return (
     <AccountContext value={account}>

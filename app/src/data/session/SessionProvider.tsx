@@ -1,5 +1,6 @@
 import { signOut as signOutOfFirebase } from 'firebase/auth';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useServices } from '../../services/Services';
 import { useConnectivityMonitor } from '../connectivity/ConnectivityProvider';
 import { useDeviceSettings } from '../DeviceSettingsProvider';
@@ -17,16 +18,21 @@ type SessionState =
 
 interface SessionProviderProps {
   signedOutContent: ReactNode;
+  /** Replaces the content after a render error. Resetting it loads the stored session again. */
+  CrashComponent: ComponentType<FallbackProps>;
   children: ReactNode;
 }
 
-export function SessionProvider({ signedOutContent, children }: SessionProviderProps): ReactNode {
+export function SessionProvider({ signedOutContent, CrashComponent, children }: SessionProviderProps): ReactNode {
   const services = useServices();
   const monitor = useConnectivityMonitor();
   const { locale: deviceLocale, updateSettings } = useDeviceSettings();
   const [state, setState] = useState<SessionState>({ status: 'loading' });
+  const isLoading = state.status === 'loading';
 
   useEffect(() => {
+    if (!isLoading) return;
+
     void loadStoredSession(services.storage).then(async (session) => {
       setState(
         session
@@ -35,7 +41,7 @@ export function SessionProvider({ signedOutContent, children }: SessionProviderP
       );
       services.device.hideSplashScreen();
     });
-  }, [services, monitor]);
+  }, [isLoading, services, monitor]);
 
   const authentication = useMemo<Authentication>(
     () => ({
@@ -66,10 +72,21 @@ export function SessionProvider({ signedOutContent, children }: SessionProviderP
     [services, monitor, state, deviceLocale, updateSettings],
   );
 
+  // The cache holds the last section and the data that failed to render, so a restart from it would fail again.
+  function handleRenderError(): void {
+    if (state.status === 'signedIn') void state.account.storedCache.remove();
+  }
+
   return (
     <AuthenticationContext value={authentication}>
-      {state.status === 'signedOut' && signedOutContent}
-      {state.status === 'signedIn' && <AccountProvider account={state.account}>{children}</AccountProvider>}
+      <ErrorBoundary
+        FallbackComponent={CrashComponent}
+        onError={handleRenderError}
+        onReset={() => setState({ status: 'loading' })}
+      >
+        {state.status === 'signedOut' && signedOutContent}
+        {state.status === 'signedIn' && <AccountProvider account={state.account}>{children}</AccountProvider>}
+      </ErrorBoundary>
     </AuthenticationContext>
   );
 }

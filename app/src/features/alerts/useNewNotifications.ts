@@ -9,9 +9,16 @@ import { filterUnhandled } from './filterUnhandled';
 /** Transactions commit slightly out of the order of their timestamps. */
 const REORDER_TOLERANCE_MS = MINUTE_MS;
 
-/** An old notification also enters the limited list when a newer one is read, so being absent before is not enough. */
-function findNewNotifications(previous: StaffNotification[], current: StaffNotification[]): StaffNotification[] {
-  const earliestNewInstant = (previous[0]?.at ?? 0) - REORDER_TOLERANCE_MS;
+/**
+ * Old notifications also enter the limited list when newer ones are read, so being absent from `previous` is not
+ * enough. `latestInstant` is the latest `at` in any earlier list.
+ */
+function findNewNotifications(
+  previous: StaffNotification[],
+  current: StaffNotification[],
+  latestInstant: number,
+): StaffNotification[] {
+  const earliestNewInstant = latestInstant - REORDER_TOLERANCE_MS;
   return current.filter(
     ({ id, at }) => at > earliestNewInstant && !previous.some((notification) => notification.id === id),
   );
@@ -28,6 +35,7 @@ export function useNewNotifications(onBatch: (notifications: StaffNotification[]
   const reconnectCount = useReconnectCount();
   const notifications = useUnreadNotifications().data;
   const previousRef = useRef(notifications);
+  const latestInstantRef = useRef(0);
   const caughtUpReconnectCountRef = useRef<number | null>(null);
 
   const emitBatch = useEffectEvent((batch: StaffNotification[]) => {
@@ -38,7 +46,9 @@ export function useNewNotifications(onBatch: (notifications: StaffNotification[]
     if (!notifications || !isOnline) return;
 
     // With no earlier list the employee has just signed in, and Home is already showing what waits.
-    const batch = findNewNotifications(previousRef.current ?? notifications, notifications);
+    const previous = previousRef.current ?? notifications;
+    latestInstantRef.current = Math.max(latestInstantRef.current, previous[0]?.at ?? 0);
+    const batch = findNewNotifications(previous, notifications, latestInstantRef.current);
     previousRef.current = notifications;
     if (batch.length === 0) return;
 
