@@ -10,7 +10,7 @@ export const PIN_FRAME_SIZE = 60;
 const CAPTION_HEIGHT = 20;
 const PIN_SHADOW = '0 2px 4px rgba(20, 18, 16, 0.3)';
 
-export type MapPinAppearance = Pick<MapPin, 'tone' | 'text' | 'icon' | 'caption' | 'isSelected'>;
+type MapPinAppearance = Pick<MapPin, 'tone' | 'text' | 'icon' | 'caption' | 'isSelected'>;
 
 /** The centre of the pin's disc, as fractions of the view's width and height. */
 export function getPinAnchor({ caption }: MapPinAppearance): { x: number; y: number } {

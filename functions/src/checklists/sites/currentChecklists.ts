@@ -2,7 +2,7 @@ import { getBusinessDate, getRunId, type AssignmentDay, type Checklist } from '@
 import { queryDocuments } from '../../database/documents';
 import type { CommandContext } from '../../pipeline/context';
 
-export interface CurrentChecklists {
+interface CurrentChecklists {
   /** Those that apply today or later. */
   checklists: Checklist[];
   day: AssignmentDay;
