@@ -71,7 +71,7 @@ export class PreviewPhone {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     await this.page.screenshot({
       path: `screenshots/${name}.${baseTest.info().project.name}.png`,
-      style: '* { outline: none !important; }',
+      style: '* { outline: none !important; } textarea { field-sizing: content; }',
     });
   }
 }

@@ -13,15 +13,23 @@ import { Text } from './Text';
 interface DateTimeFieldProps extends Omit<DateTimePickerProps, 'onClose'> {
   label: string;
   error?: string;
+  isInitiallyOpen?: boolean;
 }
 
 /** Opens the platform's picker, which on iOS unfolds below the field and needs the full width. */
-export function DateTimeField({ label, error, mode, value, onChange }: DateTimeFieldProps): ReactNode {
+export function DateTimeField({
+  label,
+  error,
+  isInitiallyOpen = false,
+  mode,
+  value,
+  onChange,
+}: DateTimeFieldProps): ReactNode {
   const { DateTimePicker } = useServices();
   const { colors } = useTheme();
   const locale = useLocale();
   const styles = useFieldStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const ModeIcon = mode === 'date' ? CalendarIcon : ClockIcon;
   const valueText = mode === 'date' ? formatDate(value, locale, 'withYear') : value;
 
