@@ -19,7 +19,7 @@ const PERIOD_KEY_GETTERS: Record<SalesPeriodUnit, (date: string) => string> = {
   month: (date) => date.slice(0, 'YYYY-MM'.length),
 };
 
-export interface SalesPeriod extends DateRange {
+interface SalesPeriod extends DateRange {
   revenue: number;
   billCount: number;
 }

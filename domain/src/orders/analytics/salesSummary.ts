@@ -17,7 +17,7 @@ export interface SalesEntry {
 /** Keyed by the id of the dish, table or employee. */
 export type SalesBreakdown = Record<string, SalesEntry>;
 
-export interface SalesTotals extends Record<SalesDimension, SalesBreakdown> {
+interface SalesTotals extends Record<SalesDimension, SalesBreakdown> {
   revenue: number;
   billCount: number;
 }

@@ -27,7 +27,7 @@ export function RevenueChartCard({ report: { periods, periodUnit } }: { report: 
   const { startDate } = selectedPeriod;
   const periodName =
     periodUnit === 'day'
-      ? `${formatDate(startDate, 'weekdayShort')}, ${formatDate(startDate, 'short')}`
+      ? `${formatDate(startDate, 'short')} (${formatDate(startDate, 'weekdayShort')})`
       : formatDateRange(selectedPeriod);
   const barWidth = (width * BAR_WIDTH_RATIO) / periods.length;
   const barSpacing = (width * (1 - BAR_WIDTH_RATIO)) / (periods.length - 1);

@@ -1,4 +1,4 @@
-import { formatOrderItems, listRemainingItems, type Delivery } from '@kezek/domain';
+import { listRemainingItems, type Delivery } from '@kezek/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
