@@ -76,7 +76,7 @@ export { default as NoteIcon } from 'iconsax-react-nativejs/dist/esm/NoteText';
 export { default as OfflineIcon } from 'iconsax-react-nativejs/dist/esm/CloudCross';
 export { default as PeopleIcon } from 'iconsax-react-nativejs/dist/esm/People';
 export { default as PhoneIcon } from 'iconsax-react-nativejs/dist/esm/Call';
-export { default as PlayIcon } from 'iconsax-react-nativejs/dist/esm/Play';
+export { default as PlayIcon } from 'iconsax-react-nativejs/dist/esm/PlayCircle';
 export { default as ProfileIcon } from 'iconsax-react-nativejs/dist/esm/User';
 export { default as ProfileAddIcon } from 'iconsax-react-nativejs/dist/esm/UserAdd';
 export { default as ProfileRemoveIcon } from 'iconsax-react-nativejs/dist/esm/UserRemove';
