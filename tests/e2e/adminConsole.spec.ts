@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getCalendarDate } from '@kezek/domain';
 import { expect } from '@playwright/test';
+import { RESTAURANT_SITE } from '../../dev/fixtures/positions';
 import { createAdminFixture, createOneDishFixture } from '../support/adminFixture';
 import { openGuestPage, test } from '../support/ConsolePage';
 import { PreviewPhone } from '../support/PreviewPhone';
@@ -127,6 +128,52 @@ test('saves a request type with a choice field', async ({ adminConsole, page }) 
   expect(await business.listDocuments('requestTypes')).toMatchObject([
     { dueMinutes: null, fields: [{ label: 'What to bring', kind: 'choice', options: ['Towels', 'Water, 0,5 l'] }] },
   ]);
+});
+
+test('archives and restores a dish', async ({ adminConsole, page }) => {
+  const { admin } = await createOneDishFixture();
+  await openAsAdmin(adminConsole, admin, 'dishes.menu');
+  await adminConsole.pressButton('records.archive', adminConsole.getRow('Plov'));
+  await expect(adminConsole.getRow('Plov')).toHaveCount(0);
+
+  await page.getByText('Archived: 1').click();
+  await adminConsole.pressButton('records.restore');
+
+  await expect(adminConsole.getRow('Plov')).toBeVisible();
+});
+
+test('adds a queue window that offers the existing service', async ({ adminConsole }) => {
+  const { admin } = await createAdminFixture();
+  await openAsAdmin(adminConsole, admin, 'modules.queue');
+  await adminConsole.addRecord('queueServices.title', 'Check-in');
+
+  await adminConsole.addRecord('windows.title', 'Front desk');
+
+  await expect(adminConsole.getRow('Front desk')).toContainText('Check-in');
+});
+
+test("shows a new check-in point's code", async ({ adminConsole, page }) => {
+  const { business, admin } = await createAdminFixture();
+  await business.setDocuments('sites', [RESTAURANT_SITE]);
+  await openAsAdmin(adminConsole, admin, 'checkPoints.title');
+
+  await adminConsole.pressButton('checkPoints.add');
+  await adminConsole.saveForm({ 'records.name': 'Back door' });
+
+  await expect(page.getByRole('article', { name: 'Back door' })).toContainText(/[A-Z\d]{4}-[A-Z\d]{4}$/);
+});
+
+test('shows a new API key only once', async ({ adminConsole, page }) => {
+  const { admin } = await createAdminFixture();
+  await openAsAdmin(adminConsole, admin, 'settings.title');
+
+  await adminConsole.pressButton('apiKey.create');
+  await adminConsole.pressButton('apiKey.create', adminConsole.dialog);
+  const apiKey = await adminConsole.readSecret();
+
+  expect(apiKey).toMatch(/^\w+\.[\da-f]{32}$/);
+  await expect(page.getByRole('button', { name: 'Replace key' })).toBeVisible();
+  await expect(page.getByText(apiKey)).toHaveCount(0);
 });
 
 test("tells a guest that a table's replaced code is no longer in use", async ({ adminConsole, page }) => {

@@ -8,7 +8,7 @@ function toCssVariables({ tones, ...colors }: Palette): string {
       ([name, tone]) => `--${name}: ${tone.foreground}; --${name}Background: ${tone.background};`,
     ),
     `--pageBackground:
-      radial-gradient(circle at 90% 0, ${colors.backgroundGradient}5C, transparent max(340px, 40vw)),
+      radial-gradient(circle at 90% 0, ${colors.backgroundGradient}5C, transparent max(250px, 40vw)),
       radial-gradient(circle at 0 100%, ${colors.backgroundGradient}33, transparent max(340px, 40vw)),
       ${colors.background};`,
   ].join('');

@@ -108,7 +108,7 @@ main > footer.row {
   padding: 8px 20px;
   overflow-x: auto;
   scrollbar-width: none;
-  backdrop-filter: blur(20px);
+  background: var(--background);
 }
 
 .chip {

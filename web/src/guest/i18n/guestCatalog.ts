@@ -52,7 +52,7 @@ const guestMessages = {
     },
   },
   cart: {
-    title: { en: 'Your order', ru: 'Ваш заказ', kk: 'Тапсырысыңыз', zh: '已选菜品' },
+    title: { en: 'Your order', ru: 'Ваш заказ', kk: 'Себет', zh: '已选菜品' },
     close: { en: 'Back to the menu', ru: 'Вернуться в меню', kk: 'Мәзірге оралу', zh: '返回菜单' },
     allergy: { en: 'Any allergies?', ru: 'Есть аллергия?', kk: 'Аллергияңыз бар ма?', zh: '有过敏吗？' },
     allergyPlaceholder: { en: 'For example, nuts', ru: 'Например, на орехи', kk: 'Мысалы, жаңғаққа', zh: '例如：坚果' },
