@@ -15,7 +15,9 @@ globalThis.XMLHttpRequest = class extends NodeXmlHttpRequest {
 };
 
 // Live data arrives whenever the emulator sends it, so updates cannot be wrapped in act(); tests wait with findBy.
-Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 configure({ asyncUtilTimeout: 20_000 });
 
 // Firestore logs every connection that a test cuts on purpose.
