@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { UnreadChip } from '../../common/conversation/UnreadChip';
+import { ConversationChips } from '../../common/conversation/ConversationChips';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ClockIcon, ForbiddenIcon, LogoutIcon, ProfileTickIcon, WarningIcon } from '../../components/icons';
@@ -17,14 +17,13 @@ import { usePassFormatters } from './usePassFormatters';
 interface PassCardProps {
   pass: VisitPass;
   isExpired: boolean;
-  unreadCount?: number;
   onRefusePress: (pass: VisitPass) => void;
 }
 
 export const PassCard = memo(function PassCard({
   pass,
   isExpired,
-  unreadCount = 0,
+
   onRefusePress,
 }: PassCardProps): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +54,7 @@ export const PassCard = memo(function PassCard({
         {pass.status === 'refused' && (
           <StatusChip tone="danger" icon={ForbiddenIcon} label={t('passes.reasons.refused')} />
         )}
-        <UnreadChip count={unreadCount} />
+        <ConversationChips threadType="visit" threadId={pass.id} />
       </View>
       {pass.status === 'pending' && <PassDecisionButtons pass={pass} size="compact" onRefusePress={onRefusePress} />}
       {pass.isInside && <RecordExitButton pass={pass} size="compact" />}

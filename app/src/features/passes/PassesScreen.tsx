@@ -2,7 +2,6 @@ import { formatAccessCode, getPassVerdict, matchesSearchQuery, type VisitPass } 
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadCounts } from '../../common/conversation/threadQueries';
 import { QueryList } from '../../common/QueryList';
 import { Screen } from '../../common/Screen';
 import { Button } from '../../components/Button';
@@ -29,7 +28,6 @@ export function PassesScreen({ route }: StaticScreenProps<{ tab?: PassListName }
   const nowMs = useNow();
   const caption = usePassCaption();
   const passLists = usePassLists();
-  const unreadCounts = useUnreadCounts('visit');
   const [searchQuery, setSearchQuery] = useState('');
   const [refusedPass, setRefusedPass] = useState<VisitPass | null>(null);
 
@@ -74,12 +72,7 @@ export function PassesScreen({ route }: StaticScreenProps<{ tab?: PassListName }
         query={visiblePasses}
         skeletonShape="cards"
         renderItem={(pass) => (
-          <PassCard
-            pass={pass}
-            isExpired={getPassVerdict(pass, nowMs) === 'expired'}
-            unreadCount={unreadCounts.get(pass.id)}
-            onRefusePress={setRefusedPass}
-          />
+          <PassCard pass={pass} isExpired={getPassVerdict(pass, nowMs) === 'expired'} onRefusePress={setRefusedPass} />
         )}
         emptyState={
           searchQuery.trim() ? (

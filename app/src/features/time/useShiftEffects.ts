@@ -1,5 +1,5 @@
 import { getDepartureReminderInstant, isOnShift } from '@kezek/domain';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnectivityMonitor } from '../../data/connectivity/ConnectivityProvider';
 import { useLiveDocument } from '../../data/queries/useLiveQuery';
@@ -16,7 +16,8 @@ function useDepartureReminder(): void {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { push } = useServices();
-  const monitor = useConnectivityMonitor();
+  const { clockOffsetMs } = useConnectivityMonitor();
+  const scheduledAtRef = useRef<number | null>(null);
   const canMarkTime = useHasPermission('time.mark');
   const day = useOwnWorkDays().data?.currentDay;
 
@@ -29,10 +30,14 @@ function useDepartureReminder(): void {
   useEffect(() => {
     if (isLoading) return;
 
-    const delayMs = reminderAt === null ? 0 : reminderAt - monitor.getServerNowMs();
+    const delayMs = reminderAt === null ? 0 : reminderAt - Date.now() - clockOffsetMs;
+    // A reminder that is merely past is kept: it may be in the tray, or Android may be delivering it late.
+    const isObsolete = reminderAt === null || reminderAt !== (scheduledAtRef.current ?? reminderAt);
+    scheduledAtRef.current = reminderAt;
+
     if (delayMs > 0) void push.schedule({ id: DEPARTURE_REMINDER_ID, module: 'time', title, body }, delayMs);
-    else void push.cancel(DEPARTURE_REMINDER_ID);
-  }, [isLoading, reminderAt, title, body, push, monitor]);
+    else if (isObsolete) void push.cancel(DEPARTURE_REMINDER_ID);
+  }, [isLoading, reminderAt, title, body, push, clockOffsetMs]);
 }
 
 function useShiftWakeLock(): void {
