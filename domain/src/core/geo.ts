@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const EARTH_RADIUS_METERS = 6_371_000;
-export const MAX_POSITION_ACCURACY_METERS = 100;
+const MAX_POSITION_ACCURACY_METERS = 100;
 
 export const coordinatesSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 export type Coordinates = z.infer<typeof coordinatesSchema>;

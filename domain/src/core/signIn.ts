@@ -6,7 +6,7 @@ export const SIGN_IN_DEFAULT_COUNTRY = 'KZ';
 export const MAX_SIGN_IN_FAILURE_COUNT = 5;
 export const SIGN_IN_LOCKOUT_MS = 5 * 60_000;
 
-export const pinSchema = z
+const pinSchema = z
   .string()
   .trim()
   .regex(/^\d{4,6}$/);
