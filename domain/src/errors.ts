@@ -29,7 +29,6 @@ export type CoreErrorCode =
   | 'status_changed'
   | 'not_assignee'
   | 'colleague_unavailable'
-  // After the last three, the command may or may not have committed.
   | 'no_connection'
   | 'timeout'
   | 'internal';
@@ -76,9 +75,12 @@ export class CommandError extends Error {
   }
 }
 
-/** True if the command may have committed, so that a retry must reuse its `commandId`. */
+/**
+ * True if the command may have committed, so that a retry must reuse its `commandId`. `unauthenticated` counts,
+ * because the SDK sends a retry with no token when it cannot refresh one.
+ */
 export function isOutcomeUnknown({ code }: CommandError): boolean {
-  return code === 'no_connection' || code === 'timeout' || code === 'internal';
+  return code === 'no_connection' || code === 'timeout' || code === 'internal' || code === 'unauthenticated';
 }
 
 /** Text cut in the middle of an emoji is not valid Unicode, and Firestore fails the write that holds it. */

@@ -25,9 +25,9 @@ interface ActionSheetProps {
 export function ActionSheet({ title, subtitle, actions, onClose }: ActionSheetProps): ReactNode {
   return (
     <BottomSheet title={title} subtitle={subtitle} onClose={onClose}>
-      {actions.map((action) => (
+      {actions.map((action, index) => (
         <ListRow
-          key={action.label}
+          key={index}
           icon={action.icon}
           tone={action.isDestructive ? 'danger' : 'accent'}
           title={action.label}
