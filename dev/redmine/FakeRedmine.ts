@@ -7,10 +7,10 @@ import { directoryRouter } from './directoryRouter';
 import { IssueStore } from './IssueStore';
 
 /**
- * `unavailable` responds to everything with 503. The other two close the connection on a write to an issue:
- * `dropWrites` before the write is applied, and `dropWriteReplies` after.
+ * `unavailable` responds to everything with 503, and `rejectUploads` to an upload with 413. The other two close the
+ * connection on a write to an issue: `dropWrites` before the write is applied, and `dropWriteReplies` after.
  */
-type FakeRedmineFault = 'unavailable' | 'dropWrites' | 'dropWriteReplies';
+type FakeRedmineFault = 'unavailable' | 'rejectUploads' | 'dropWrites' | 'dropWriteReplies';
 
 /** The part of Redmine's REST API that Kezek uses, on a free loopback port. tests/contract holds it to the real one. */
 export class FakeRedmine {
@@ -36,6 +36,7 @@ export class FakeRedmine {
     this.requestCount += 1;
 
     if (this.fault === 'unavailable') return response.status(503).send('<h1>Service Unavailable</h1>');
+    if (this.fault === 'rejectUploads' && request.path === '/uploads.json') return response.status(413).end();
     if (this.fault === 'dropWrites' && isIssueWrite) return response.destroy();
     if (this.fault === 'dropWriteReplies' && isIssueWrite) response.end = () => response.destroy();
     return next();

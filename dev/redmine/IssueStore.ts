@@ -25,6 +25,7 @@ export interface FakeIssue {
   assignee: FakeUser | undefined;
   dueDate: string | null;
   place: string;
+  updatedAt: number;
   /** Those added with the issue itself; the others are on their journals. */
   attachments: FakeAttachment[];
   journals: FakeJournal[];
@@ -47,6 +48,7 @@ export class IssueStore {
       assignee: undefined,
       dueDate: null,
       place: '',
+      updatedAt: Date.now(),
       attachments: [],
       journals: [],
       ...fields,

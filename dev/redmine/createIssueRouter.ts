@@ -18,9 +18,14 @@ interface IssueFields {
   uploads?: { token: string }[];
 }
 
+function matchesStatusFilter({ statusId }: FakeIssue, filter: string): boolean {
+  if (filter === 'open') return statusId !== STATUS_IDS.Closed;
+  return filter === '*' || filter.split('|').includes(String(statusId));
+}
+
 function matchesFilters(issue: FakeIssue, { query }: Request, user: FakeUser): boolean {
   return (
-    (query.status_id === '*' || issue.statusId !== STATUS_IDS.Closed) &&
+    matchesStatusFilter(issue, String(query.status_id ?? 'open')) &&
     (query.assigned_to_id !== 'me' || issue.assignee === user) &&
     (query.author_id !== 'me' || issue.author === user) &&
     (query.issue_id === undefined || issue.id === Number(query.issue_id))
@@ -40,8 +45,11 @@ export function createIssueRouter(store: IssueStore): Router {
   }
 
   function listIssues(request: Request, response: Response): Response {
-    const issues = store.issues.filter((issue) => matchesFilters(issue, request, getCurrentUser(response)));
-    return response.json(buildPage(request, 'issues', issues.reverse().map(serializeIssue)));
+    const issues = store.issues.filter((issue) => matchesFilters(issue, request, getCurrentUser(response))).reverse();
+    if (String(request.query.sort).startsWith('updated_on:desc')) {
+      issues.sort((first, second) => second.updatedAt - first.updatedAt);
+    }
+    return response.json(buildPage(request, 'issues', issues.map(serializeIssue)));
   }
 
   function showIssue(request: Request, response: Response): Response {
@@ -91,6 +99,7 @@ export function createIssueRouter(store: IssueStore): Router {
     }
     if (fields.notes || attachments.length > 0)
       store.addJournal(issue, { user, notes: fields.notes ?? '', attachments });
+    issue.updatedAt = Date.now();
     return response.status(204).end();
   }
 

@@ -10,7 +10,7 @@ import {
   USERS,
   type FakeUser,
 } from './directory';
-import { buildPage, getCurrentUser, PRIORITIES, toReference } from './responses';
+import { buildPage, getCurrentUser, PRIORITIES, STATUSES, toReference } from './responses';
 
 const authenticateUser: RequestHandler = (request, response, next) => {
   const keyOwner = USERS.find((user) => getApiKey(user) === request.get('X-Redmine-API-Key'));
@@ -79,4 +79,5 @@ export const directoryRouter = Router()
   .get('/roles/:id.json', ({ params }, response) =>
     response.json({ role: ROLES.find(({ id }) => id === Number(params.id)) }),
   )
+  .get('/issue_statuses.json', (_request, response) => response.json({ issue_statuses: STATUSES }))
   .get('/enumerations/issue_priorities.json', (_request, response) => response.json({ issue_priorities: PRIORITIES }));

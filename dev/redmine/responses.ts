@@ -5,7 +5,11 @@ import type { FakeIssue } from './IssueStore';
 const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 100;
 
-const STATUSES = Object.entries(STATUS_IDS).map(([name, id]) => ({ id, name, is_closed: id === STATUS_IDS.Closed }));
+export const STATUSES = Object.entries(STATUS_IDS).map(([name, id]) => ({
+  id,
+  name,
+  is_closed: id === STATUS_IDS.Closed,
+}));
 export const PRIORITIES = Object.entries(PRIORITY_IDS).map(([name, id]) => ({
   id,
   name,

@@ -79,6 +79,15 @@ describe.each(Object.entries(SERVERS))('%s', (_name, getAddress) => {
       expect(memberships.map(({ user }) => user.name)).toContain('Askar Dauletov');
     });
 
+    test('filters issues by a list of statuses', async () => {
+      const taskId = await createTask();
+      await service.changeStatus(await createTask(), 'finished');
+
+      const { issues } = await getJson('aigerim', '/projects/dastarkhan/issues.json?status_id=1|2|4&sort=id:desc');
+
+      expect(String(issues[0].id)).toBe(taskId);
+    });
+
     test('offers a status to a user who may not edit the issue', async () => {
       const { issue } = await getJson('trainee', `/issues/${await createTask()}.json?include=allowed_statuses`);
 
@@ -215,6 +224,17 @@ describe.each(Object.entries(SERVERS))('%s', (_name, getAddress) => {
       });
     });
 
+    test('puts the place in the description when there is no place field', async () => {
+      const author = await connectAs('aigerim', { placeFieldName: 'Location' });
+
+      const taskId = await createTask({ place: 'Room 204', text: 'The tap drips' }, author);
+
+      expect(await author.getTask(taskId)).toMatchObject({
+        place: null,
+        description: { text: 'Room 204\n\nThe tap drips' },
+      });
+    });
+
     test('creates a task whose due date has passed', async () => {
       expect(await findListedTask(await createTask({ dueDate: '2020-01-01' }))).toMatchObject({
         dueDate: '2020-01-01',
@@ -241,6 +261,24 @@ describe.each(Object.entries(SERVERS))('%s', (_name, getAddress) => {
       expect(await findListedTask(taskId)).toMatchObject({ status });
     });
 
+    test('puts a finished task back in progress', async () => {
+      const taskId = await createTask();
+      await service.changeStatus(taskId, 'finished');
+
+      await service.changeStatus(taskId, 'in_progress');
+
+      expect(await findListedTask(taskId)).toMatchObject({ status: 'in_progress' });
+    });
+
+    test('does not reopen a task that was closed', async () => {
+      const taskId = await createTask();
+      await updateIssue('saule', taskId, { status_id: STATUS_IDS.Closed });
+
+      const result = (await connectAs('admin')).changeStatus(taskId, 'finished');
+
+      await expect(result).rejects.toMatchObject({ code: 'status_changed' });
+    });
+
     test("moves an assigned task to the colleague's list", async () => {
       const taskId = await createTask();
 
@@ -255,7 +293,7 @@ describe.each(Object.entries(SERVERS))('%s', (_name, getAddress) => {
       ['auditor', 'addComment', { text: 'Seen', photos: [] }, 'task_change_refused'],
       ['marat', 'assignTask', 'locked', 'task_assignee_unavailable'],
     ])('refuses %s a call of %s with %j', async (login, methodName, argument, code) => {
-      const result = (await connectAs(login))[methodName](await createTask(), argument);
+      const result = (await connectAs(login))[methodName](await createTask(), argument, []);
 
       await expect(result).rejects.toMatchObject({ code });
     });
@@ -263,15 +301,15 @@ describe.each(Object.entries(SERVERS))('%s', (_name, getAddress) => {
     test('stores a repeated comment twice', async () => {
       const taskId = await createTask();
 
-      await service.addComment(taskId, { text: 'Done\nand dried', photos: [] });
-      await service.addComment(taskId, { text: 'Done\nand dried', photos: [] });
+      const commentId = await service.addComment(taskId, { text: 'Done\nand dried', photos: [] }, []);
+      await service.addComment(taskId, { text: 'Done\nand dried', photos: [] }, [commentId]);
 
       expect(await service.findOwnCommentIds(taskId, 'Done\nand dried')).toHaveLength(2);
     });
 
     test("returns a comment's photo unchanged", async () => {
       const taskId = await createTask();
-      await service.addComment(taskId, { text: '', photos: [PHOTO] });
+      await service.addComment(taskId, { text: '', photos: [PHOTO] }, []);
 
       const { comments } = await service.getTask(taskId);
 

@@ -62,7 +62,11 @@ const TASK_SYNC_ERROR_CODES = [
 /** A failure of the employee's access as a whole, not of one command. */
 export type TaskSyncErrorCode = (typeof TASK_SYNC_ERROR_CODES)[number];
 export type TaskErrorCode =
-  TaskSyncErrorCode | 'task_change_refused' | 'task_input_rejected' | 'task_assignee_unavailable';
+  | TaskSyncErrorCode
+  | 'task_change_refused'
+  | 'task_input_rejected'
+  | 'task_photo_rejected'
+  | 'task_assignee_unavailable';
 
 export function isTaskSyncErrorCode(code: string): code is TaskSyncErrorCode {
   return TASK_SYNC_ERROR_CODES.some((syncErrorCode) => syncErrorCode === code);

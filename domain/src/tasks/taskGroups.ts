@@ -1,3 +1,4 @@
+import { compareNames } from '../core';
 import { TASK_PRIORITIES, type TaskSummary } from './task';
 
 const TASK_GROUPS = ['overdue', 'today', 'later', 'undated', 'finished'] as const;
@@ -13,10 +14,10 @@ export function getTaskGroup({ status, dueDate }: TaskSummary, today: string): T
 
 function compareTasks(first: TaskSummary, second: TaskSummary): number {
   const priorityDifference = TASK_PRIORITIES.indexOf(second.priority) - TASK_PRIORITIES.indexOf(first.priority);
-  return (first.dueAt ?? 0) - (second.dueAt ?? 0) || priorityDifference;
+  return (first.dueAt ?? 0) - (second.dueAt ?? 0) || priorityDifference || compareNames(first.title, second.title);
 }
 
-/** The non-empty groups, most urgent first; within each, by due date and then by priority. */
+/** The non-empty groups, most urgent first; within each, by due date, priority and title. */
 export function groupTasks(tasks: readonly TaskSummary[], today: string): { group: TaskGroup; tasks: TaskSummary[] }[] {
   return TASK_GROUPS.map((group) => ({
     group,

@@ -43,6 +43,14 @@ describe('windows', () => {
     ]);
   });
 
+  test('frees a window that its operator leaves', async () => {
+    const { business, operator } = await createAttendedQueueFixture();
+
+    await operator.executeCommand('leaveWindow', FIRST_WINDOW);
+
+    expect(await business.getDocument('windows', 'window-1')).toMatchObject({ operatorId: null });
+  });
+
   test('frees the previous window when an operator takes another', async () => {
     const { business, operator } = await createAttendedQueueFixture();
 

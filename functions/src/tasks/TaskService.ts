@@ -37,15 +37,15 @@ export interface NewExternalTask extends NewContent, Pick<TaskSummary, 'title' |
 /** A task service, acting with the rights of one of its users. Every method rejects with a CommandError. */
 export interface TaskService {
   readonly canCreateTasks: boolean;
-  /** The user's tasks that are not closed, newest first. */
+  /** The user's newest `maxCount` unfinished tasks, and the recently finished ones that are not closed, latest first. */
   listAssignedTasks(maxCount: number): Promise<ExternalTaskSummary[]>;
   getTask(taskId: string): Promise<ExternalTask>;
   /** Returns those of `logins` that tasks can be assigned to. */
   filterAssignableLogins(logins: string[]): Promise<string[]>;
   changeStatus(taskId: string, status: Exclude<TaskStatus, 'open'>): Promise<void>;
   assignTask(taskId: string, assigneeLogin: string): Promise<void>;
-  /** Not idempotent. Returns the comment's id. */
-  addComment(taskId: string, comment: NewContent): Promise<string>;
+  /** Not idempotent. `previousIds` is what `findOwnCommentIds` returned beforehand. Returns the comment's id. */
+  addComment(taskId: string, comment: NewContent, previousIds: string[]): Promise<string>;
   /** The ids of the user's own comments with exactly this text. */
   findOwnCommentIds(taskId: string, text: string): Promise<string[]>;
   /** Not idempotent. Returns the task's id. */

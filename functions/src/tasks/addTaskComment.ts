@@ -11,7 +11,8 @@ export async function addTaskComment(context: TaskContext, input: ParsedInput<'a
   await postOnce(context, {
     request: { name: 'addTaskComment', input },
     findMatchIds: () => taskService.findOwnCommentIds(taskId, text),
-    post: async () => taskService.addComment(taskId, { text, photos: await readUploadedPhotos(context, photoIds) }),
+    post: async (matchIds) =>
+      taskService.addComment(taskId, { text, photos: await readUploadedPhotos(context, photoIds) }, matchIds),
   });
   await refreshMirror(context, taskId);
 }

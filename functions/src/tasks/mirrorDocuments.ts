@@ -1,5 +1,6 @@
 import {
   addDays,
+  CommandError,
   getInstant,
   MAX_NAME_LENGTH,
   MAX_TASK_TITLE_LENGTH,
@@ -10,13 +11,15 @@ import {
 } from '@kezek/domain';
 import type { TaskContext } from './taskContext';
 import { copyPhotos } from './taskPhotos';
-import type { ExternalContent, ExternalTaskSummary } from './TaskService';
+import type { ExternalContent, ExternalTask, ExternalTaskSummary } from './TaskService';
 
 // These limits keep each document under Firestore's 1 MiB at 3 bytes a character.
 const MAX_TASK_COUNT = 500;
 const MAX_COMMENT_COUNT = 50;
 const MAX_DESCRIPTION_LENGTH = 20_000;
 const MAX_FILE_NAME_COUNT = 10;
+
+const MAX_FINISHED_TASK_COUNT = 10;
 
 function truncateText(text: string, maxLength: number): string {
   // The cut must not leave half of a surrogate pair.
@@ -41,13 +44,22 @@ export function getTaskDocumentId(employeeId: string, externalId: string): strin
 
 export async function fetchTaskSummaries({ taskService, business }: TaskContext): Promise<TaskSummary[]> {
   const tasks = await taskService.listAssignedTasks(MAX_TASK_COUNT);
-  return tasks.map((task) => toTaskSummary(task, business.timezone));
+  const unfinishedTasks = tasks.filter(({ status }) => status !== 'finished').slice(0, MAX_TASK_COUNT);
+  const finishedTasks = tasks.filter(({ status }) => status === 'finished').slice(0, MAX_FINISHED_TASK_COUNT);
+  return [...unfinishedTasks, ...finishedTasks].map((task) => toTaskSummary(task, business.timezone));
 }
 
-export async function fetchTask(context: TaskContext, taskId: string): Promise<Task> {
-  const { taskService, business, employee } = context;
-  const syncedAt = context.getNowMs();
-  const task = await taskService.getTask(taskId);
+/** Returns undefined for a task that was deleted or that the employee may no longer read. */
+export function findExternalTask({ taskService }: TaskContext, taskId: string): Promise<ExternalTask | undefined> {
+  return taskService.getTask(taskId).catch((error: unknown) => {
+    if (error instanceof CommandError && error.code === 'not_found') return undefined;
+    throw error;
+  });
+}
+
+/** Also copies the task's photos into the photo store. */
+export async function buildTaskDocument(context: TaskContext, task: ExternalTask, syncedAt: number): Promise<Task> {
+  const { business, employee } = context;
   const comments = task.comments.slice(-MAX_COMMENT_COUNT);
   const photoIds = await copyPhotos(
     context,

@@ -84,6 +84,13 @@ describe('addTaskComment', () => {
     await expect(result).rejects.toMatchObject({ code: 'idempotency_key_reused' });
   });
 
+  test('names the photo as the cause when its upload gets status 413', async () => {
+    const { redmine, sendComment } = await createCommentFixture();
+    redmine.fault = 'rejectUploads';
+
+    await expect(sendComment()).rejects.toMatchObject({ code: 'task_photo_rejected' });
+  });
+
   test("rejects a colleague's photo", async () => {
     const { business, employee, colleague, taskId } = await createTaskFixture();
     const photoIds = [await addSamplePhoto(business, 'sink', { uploaderId: colleague.id })];

@@ -1,4 +1,4 @@
-import { CommandError, MINUTE_MS } from '@kezek/domain';
+import { CommandError, isTaskSyncErrorCode, MINUTE_MS } from '@kezek/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { IdempotencyRecord } from '../database/collections';
 import { executeOnce } from '../pipeline/idempotency';
@@ -21,7 +21,7 @@ interface PostOperation {
   /** Lists the service's records that look like the one that `post` creates. */
   findMatchIds: () => Promise<string[]>;
   /** Returns the new record's id. */
-  post: () => Promise<string>;
+  post: (matchIds: string[]) => Promise<string>;
 }
 
 /** Returns the reservation as it was before this attempt, and takes its lease if that is free. */
@@ -63,8 +63,9 @@ export async function postOnce(context: TaskContext, { request, findMatchIds, po
     throw new CommandError('timeout', `An earlier attempt of commandId "${context.commandId}" may still be running.`);
   }
 
-  const postedId = await post().catch(async (error: unknown) => {
-    const isRefused = error instanceof CommandError && error.code !== 'task_service_unavailable';
+  const postedId = await post(matchIds).catch(async (error: unknown) => {
+    // A sync error can come from the request that reads the new record back.
+    const isRefused = error instanceof CommandError && !isTaskSyncErrorCode(error.code);
     if (isRefused) await recordRef.delete();
     throw error;
   });

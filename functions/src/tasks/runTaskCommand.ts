@@ -50,6 +50,7 @@ export async function runTaskCommand(backend: Backend, token: unknown, data: unk
   const input = parseInput(taskCommands[name].input, rawInput);
   const connection = connectionSnapshot.data();
   const context = { ...backend, ...caller, collections: getBusinessCollections(firestore, claims.businessId) };
+  const startedAt = backend.getNowMs();
 
   try {
     if (!connection) {
@@ -58,7 +59,8 @@ export async function runTaskCommand(backend: Backend, token: unknown, data: unk
     const taskService = await RedmineTaskService.connect(connection, caller.employee.taskServiceUserId);
     return await (taskHandlers[name] as TaskHandler)({ ...context, commandId, taskService }, input);
   } catch (error) {
-    if (error instanceof CommandError && isTaskSyncErrorCode(error.code)) await saveSyncError(context, error.code);
+    if (error instanceof CommandError && isTaskSyncErrorCode(error.code))
+      await saveSyncError(context, error.code, startedAt);
     throw error;
   }
 }

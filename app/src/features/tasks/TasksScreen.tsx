@@ -37,9 +37,9 @@ export function TasksScreen(): ReactNode {
   const navigation = useNavigation();
   const caption = useTaskCaption();
   const today = useCalendarDate();
-  const mirror = useTaskMirror();
   const outboxEntries = useOutboxEntries();
   const polling = useTaskPolling({ isEnabled: useIsFocused() });
+  const mirror = useTaskMirror(polling);
   useMarkReadWhileFocused((notification) => notification.module === 'tasks');
 
   const openNewTask = (): void => navigation.navigate('NewTask');

@@ -4,7 +4,7 @@ import { useAccount, useHasPermission } from '../../data/session/sessionContexts
 
 const SCREEN_POLL_INTERVAL_MS = 30_000;
 
-export type TaskPolling = Pick<UseQueryResult, 'refetch' | 'isFetching'>;
+export type TaskPolling = Pick<UseQueryResult, 'refetch' | 'isFetching' | 'isError'>;
 
 interface TaskPollingOptions {
   isEnabled?: boolean;

@@ -191,6 +191,12 @@ export const taskErrorMessages = {
     kk: 'Тапсырма сервисі қабылдамады. Оның сайтында бір өрісті толтыру керек болуы мүмкін.',
     zh: '任务系统未接受，可能需要在其网页上填写其他字段。',
   },
+  task_photo_rejected: {
+    en: 'The task service did not accept a photo. Send without it, or ask your administrator to allow larger files.',
+    ru: 'Сервис задач не принял фото. Отправьте без него или попросите администратора разрешить файлы побольше.',
+    kk: 'Тапсырма сервисі фотоны қабылдамады. Фотосыз жіберіңіз не әкімшіден үлкен файлға рұқсат сұраңыз.',
+    zh: '任务系统未接受照片。请去掉照片再发送，或请管理员放宽文件大小限制。',
+  },
   task_assignee_unavailable: {
     en: 'Tasks cannot be assigned to this person',
     ru: 'Этому сотруднику нельзя поручать задачи',

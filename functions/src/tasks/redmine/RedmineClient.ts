@@ -13,7 +13,6 @@ const DEFAULT_ERROR_CODES: ErrorCodesByStatus = {
   403: 'task_change_refused',
   404: 'not_found',
   412: 'task_account_not_linked',
-  413: 'task_input_rejected',
   422: 'task_input_rejected',
 };
 

@@ -1,19 +1,24 @@
 import { CommandError, type TaskStatus } from '@kezek/domain';
 import type { ExternalTask, ExternalTaskSummary, NewContent, NewExternalTask, TaskService } from '../TaskService';
 import type { TaskServiceConnection } from '../taskServiceConnection';
-import { findPriorityId, normalizeText, toExternalTask, toExternalTaskSummary } from './issueMapping';
+import { findPriorityId, normalizeText, toExternalTask, toExternalTaskSummary, toTaskStatus } from './issueMapping';
 import { MAX_PAGE_SIZE } from './RedmineClient';
 import { issueSchema, responseSchemas, type RedmineIssue, type RedmineIssueDetail } from './redmineSchemas';
-import { isSameLogin, listAssignableUsers, openRedmineSession, type RedmineSession } from './redmineSession';
+import { getRedmineSession, isSameLogin, listAssignableUsers, type RedmineSession } from './redmineSession';
 
 const ISSUE_ID_PATTERN = /^\d{1,9}$/;
+
+function getIssuePath(taskId: string): string {
+  if (!ISSUE_ID_PATTERN.test(taskId)) throw new CommandError('not_found', `taskId "${taskId}" is not an issue id.`);
+  return `/issues/${taskId}.json`;
+}
 
 export class RedmineTaskService implements TaskService {
   readonly canCreateTasks: boolean;
   private readonly session: RedmineSession;
 
   static async connect(connection: TaskServiceConnection, login: string | null): Promise<TaskService> {
-    return new RedmineTaskService(await openRedmineSession(connection, login));
+    return new RedmineTaskService(await getRedmineSession(connection, login));
   }
 
   private constructor(session: RedmineSession) {
@@ -22,8 +27,13 @@ export class RedmineTaskService implements TaskService {
   }
 
   async listAssignedTasks(maxCount: number): Promise<ExternalTaskSummary[]> {
-    const issues = await this.listIssues({ assigned_to_id: 'me', status_id: 'open' }, maxCount);
-    return issues.map((issue) => toExternalTaskSummary(this.session, issue));
+    const query = { assigned_to_id: 'me', status_id: 'open', sort: 'updated_on:desc,id:desc' };
+    const recentIssues = await this.listIssues(query, MAX_PAGE_SIZE);
+    // Resolved issues count as open and accumulate, so only the unfinished ones are read beyond the first page.
+    const unfinishedIssues = recentIssues.length < MAX_PAGE_SIZE ? [] : await this.listUnfinishedIssues(maxCount);
+    const issuesById = new Map([...recentIssues, ...unfinishedIssues].map((issue) => [issue.id, issue]));
+
+    return [...issuesById.values()].map((issue) => toExternalTaskSummary(this.session, issue));
   }
 
   async getTask(taskId: string): Promise<ExternalTask> {
@@ -46,10 +56,9 @@ export class RedmineTaskService implements TaskService {
     await this.updateIssue(taskId, { assigned_to_id: userId }, (issue) => issue.assigned_to?.id === userId);
   }
 
-  async addComment(taskId: string, { text, photos }: NewContent): Promise<string> {
-    const previousIds = await this.findOwnCommentIds(taskId, text);
+  async addComment(taskId: string, { text, photos }: NewContent, previousIds: string[]): Promise<string> {
     const body = { issue: { notes: text, uploads: await this.uploadPhotos(photos) } };
-    await this.session.client.sendRequest(`/issues/${taskId}.json`, { method: 'PUT', body });
+    await this.session.client.sendRequest(getIssuePath(taskId), { method: 'PUT', body });
 
     // Redmine responds with 204 and drops the notes of a user who may edit the issue but not comment on it.
     const commentId = (await this.findOwnCommentIds(taskId, text)).find((id) => !previousIds.includes(id));
@@ -105,19 +114,29 @@ export class RedmineTaskService implements TaskService {
   }
 
   /** `/issues.json` would give a non-member an empty list instead of 403. */
-  private listIssues(filters: Record<string, string>, maxCount: number): Promise<RedmineIssue[]> {
+  private listIssues(query: Record<string, string>, maxCount: number): Promise<RedmineIssue[]> {
     return this.session.client.requestList(`/projects/${this.session.projectId}/issues.json`, 'issues', issueSchema, {
       maxCount,
-      query: { ...filters, subproject_id: '!*', sort: 'id:desc' },
+      query: { subproject_id: '!*', sort: 'id:desc', ...query },
       errorCodes: { 403: 'task_project_forbidden' },
     });
   }
 
+  private async listUnfinishedIssues(maxCount: number): Promise<RedmineIssue[]> {
+    const { issue_statuses: statuses } = await this.session.client.requestJson(
+      '/issue_statuses.json',
+      responseSchemas.statuses,
+    );
+    const statusIds = statuses
+      .filter((status) => toTaskStatus(this.session, status) !== 'finished')
+      .map(({ id }) => id);
+    return this.listIssues({ assigned_to_id: 'me', status_id: statusIds.join('|') }, maxCount);
+  }
+
   private async getIssue(taskId: string): Promise<RedmineIssueDetail> {
     const { client, projectId } = this.session;
-    if (!ISSUE_ID_PATTERN.test(taskId)) throw new CommandError('not_found', `taskId "${taskId}" is not an issue id.`);
 
-    const { issue } = await client.requestJson(`/issues/${taskId}.json`, responseSchemas.issueDetail, {
+    const { issue } = await client.requestJson(getIssuePath(taskId), responseSchemas.issueDetail, {
       query: { include: 'journals,attachments,allowed_statuses' },
       errorCodes: { 403: 'not_found' },
     });
@@ -133,9 +152,14 @@ export class RedmineTaskService implements TaskService {
     fields: object,
     isApplied: (issue: RedmineIssue) => boolean,
   ): Promise<void> {
-    if (isApplied(await this.getIssue(taskId))) return;
+    const issue = await this.getIssue(taskId);
+    if (isApplied(issue)) return;
+    // A manager's workflow would let a command from an outdated mirror reopen the issue.
+    if (issue.status.is_closed && issue.status.id !== this.session.connection.finishedStatusId) {
+      throw new CommandError('status_changed', `Issue ${taskId} has the closed status ${issue.status.id}.`);
+    }
 
-    await this.session.client.sendRequest(`/issues/${taskId}.json`, { method: 'PUT', body: { issue: fields } });
+    await this.session.client.sendRequest(getIssuePath(taskId), { method: 'PUT', body: { issue: fields } });
     // A user who sees only their own issues no longer finds one that they have reassigned.
     const [updatedIssue] = await this.listIssues({ issue_id: taskId, status_id: '*' }, 1);
     if (updatedIssue && !isApplied(updatedIssue)) {
@@ -168,6 +192,8 @@ export class RedmineTaskService implements TaskService {
         method: 'POST',
         query: { filename },
         body,
+        // Redmine reports its size limit with 422, and a reverse proxy with 413.
+        errorCodes: { 413: 'task_photo_rejected', 422: 'task_photo_rejected' },
       });
       uploads.push({ token: upload.token, filename, content_type: 'image/jpeg' });
     }

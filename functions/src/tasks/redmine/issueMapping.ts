@@ -25,14 +25,14 @@ export function findPriorityId(session: RedmineSession, taskPriority: TaskPriori
   return candidates.at(taskPriority === 'low' ? -1 : 0)?.id;
 }
 
-function toTaskStatus({ connection }: RedmineSession, { status }: RedmineIssue): TaskStatus {
+export function toTaskStatus({ connection }: RedmineSession, status: RedmineIssue['status']): TaskStatus {
   if (status.is_closed || status.id === connection.finishedStatusId) return 'finished';
   return status.id === connection.inProgressStatusId ? 'in_progress' : 'open';
 }
 
 function getTaskRights(session: RedmineSession, issue: RedmineIssueDetail): TaskRights {
   const { connection, hasPermission, userId } = session;
-  const status = toTaskStatus(session, issue);
+  const status = toTaskStatus(session, issue.status);
   const canEdit = hasPermission('edit_issues') || (hasPermission('edit_own_issues') && issue.author.id === userId);
   // `allowed_statuses` reflects only the workflow, even for a user who may not edit the issue.
   const allowedStatusIds = canEdit ? issue.allowed_statuses.map(({ id }) => id) : [];
@@ -55,7 +55,7 @@ export function toExternalTaskSummary(session: RedmineSession, issue: RedmineIss
     priority: toTaskPriority(session, issue.priority.id),
     // The value of a multiple-choice field is an array.
     place: [placeField?.value].flat().join(', ').trim() || null,
-    status: toTaskStatus(session, issue),
+    status: toTaskStatus(session, issue.status),
   };
 }
 

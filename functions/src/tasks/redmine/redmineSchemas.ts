@@ -3,13 +3,14 @@ import { z } from 'zod';
 // Parsing drops every field that is not listed here, such as a user's `api_key`.
 
 const referenceSchema = z.object({ id: z.number(), name: z.string() });
+const statusSchema = referenceSchema.extend({ is_closed: z.boolean() });
 
 export const issueSchema = z.object({
   id: z.number(),
   project: referenceSchema,
   subject: z.string(),
   description: z.string().nullish(),
-  status: referenceSchema.extend({ is_closed: z.boolean() }),
+  status: statusSchema,
   priority: referenceSchema,
   author: referenceSchema,
   assigned_to: referenceSchema.optional(),
@@ -52,6 +53,7 @@ export const responseSchemas = {
   currentUser: z.object({ user: userSchema.extend({ admin: z.boolean(), memberships: z.array(membershipSchema) }) }),
   project: z.object({ project: referenceSchema }),
   priorities: z.object({ issue_priorities: z.array(prioritySchema) }),
+  statuses: z.object({ issue_statuses: z.array(statusSchema) }),
   role: z.object({ role: z.object({ id: z.number(), assignable: z.boolean(), permissions: z.array(z.string()) }) }),
   customFields: z.object({ custom_fields: z.array(referenceSchema.extend({ customized_type: z.string() })) }),
   issueDetail: z.object({ issue: issueDetailSchema }),

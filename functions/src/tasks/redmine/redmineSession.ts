@@ -1,4 +1,4 @@
-import { CommandError } from '@kezek/domain';
+import { CommandError, MINUTE_MS } from '@kezek/domain';
 import type { TaskServiceConnection } from '../taskServiceConnection';
 import { RedmineClient } from './RedmineClient';
 import {
@@ -13,8 +13,11 @@ import {
 
 const LOGIN_PATTERN = /^[\w.@-]+$/;
 const MAX_USER_COUNT = 2000;
+const SESSION_TTL_MS = MINUTE_MS;
 
-/** One user's view of the connected project, for the duration of one command. */
+const sessionsByKey = new Map<string, { session: RedmineSession; expiresAtMs: number }>();
+
+/** One user's view of the connected project. */
 export interface RedmineSession {
   connection: TaskServiceConnection;
   client: RedmineClient;
@@ -38,10 +41,7 @@ function loadRoles(client: RedmineClient, memberships: RedmineMembership[]): Pro
   );
 }
 
-export async function openRedmineSession(
-  connection: TaskServiceConnection,
-  login: string | null,
-): Promise<RedmineSession> {
+async function openRedmineSession(connection: TaskServiceConnection, login: string | null): Promise<RedmineSession> {
   // Redmine runs a request with a blank X-Redmine-Switch-User header as the administrator.
   if (login === null || !LOGIN_PATTERN.test(login)) {
     throw new CommandError('task_account_not_linked', `taskServiceUserId "${login}" is not a Redmine login.`);
@@ -79,6 +79,23 @@ export async function openRedmineSession(
     priorities,
     hasPermission: (permission) => user.admin || roles.some(({ permissions }) => permissions.includes(permission)),
   };
+}
+
+/**
+ * Opening a session takes three rounds of requests, so it is cached. A stale one grants nothing, because Redmine
+ * checks the user's rights on every request.
+ */
+export async function getRedmineSession(
+  connection: TaskServiceConnection,
+  login: string | null,
+): Promise<RedmineSession> {
+  const key = JSON.stringify([connection, login]);
+  const entry = sessionsByKey.get(key);
+  if (entry && entry.expiresAtMs > Date.now()) return entry.session;
+
+  const session = await openRedmineSession(connection, login);
+  sessionsByKey.set(key, { session, expiresAtMs: Date.now() + SESSION_TTL_MS });
+  return session;
 }
 
 /** Memberships have no logins and include locked users, so they are matched with the list of active users. */

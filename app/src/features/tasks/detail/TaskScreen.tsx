@@ -17,9 +17,9 @@ import { TaskComments } from './TaskComments';
 export function TaskScreen({ route }: StaticScreenProps<{ taskId: string }>): ReactNode {
   const { t } = useTranslation();
   const { taskId } = route.params;
-  const mirror = useTaskMirror();
-  const details = useTask(taskId);
   const polling = useTaskPolling({ isEnabled: useIsFocused(), taskId });
+  const mirror = useTaskMirror(polling);
+  const details = useTask(taskId, polling);
   useMarkReadWhileFocused(({ module, refId }) => module === 'tasks' && refId === taskId);
 
   const summary = mirror.data?.tasks.find(({ externalId }) => externalId === taskId);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../../common/photos/PhotoField';
+import { useIsPickingPhotos } from '../../../common/photos/usePhotoPicker';
 import { Button } from '../../../components/Button';
 import { SendIcon } from '../../../components/icons';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
@@ -20,6 +21,7 @@ export function DraftTextField({
   return (
     <TextField
       {...fieldProps}
+      ref={(input) => editor.registerInput(name, input)}
       value={editor.draft[name]}
       error={editor.errors[name]}
       onChangeText={(value) => editor.changeDraft({ [name]: value })}
@@ -40,6 +42,9 @@ export function DraftPhotoField({ editor: { draft, changeDraft } }: DraftControl
 export function SendDraftButton({ editor, onQueued }: DraftControlProps & { onQueued: () => void }): ReactNode {
   const { t } = useTranslation();
   const label = t(useIsOnline() ? 'common.send' : 'tasks.drafts.sendLater');
+  const isPickingPhotos = useIsPickingPhotos();
 
-  return <Button label={label} icon={SendIcon} onPress={() => editor.queueDraft(onQueued)} />;
+  return (
+    <Button label={label} icon={SendIcon} isLoading={isPickingPhotos} onPress={() => editor.queueDraft(onQueued)} />
+  );
 }

@@ -1,6 +1,7 @@
 import { taskCommands } from '@kezek/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { usePhotoUploader } from '../../../common/photos/usePhotoUploader';
 import { useDraft, useUpdateDraft } from '../../../data/drafts/useDraft';
 import { useSession } from '../../../data/session/sessionContexts';
@@ -13,7 +14,8 @@ export interface TaskDraftEditor {
   errors: Partial<Record<keyof TaskDraft, string>>;
   changeDraft: (changes: Partial<TaskDraft> | ((draft: TaskDraft) => Partial<TaskDraft>)) => void;
   discardDraft: () => void;
-  /** Moves a valid draft to the outbox, then calls `onQueued`. */
+  registerInput: (name: keyof TaskDraft, input: TextInput | null) => void;
+  /** Moves a valid draft to the outbox, then calls `onQueued`. Otherwise focuses an invalid input, which scrolls to it. */
   queueDraft: (onQueued: () => void) => void;
 }
 
@@ -26,6 +28,7 @@ export function useTaskDraft(taskId: string | null): TaskDraftEditor {
   const updateDraft = useUpdateDraft(TASK_DRAFT_KIND);
   const updateOutbox = useUpdateDraft(TASK_OUTBOX_KIND);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const inputsByName = useRef(new Map<unknown, TextInput | null>());
 
   const draftId = getDraftId(taskId);
   const emptyDraft: TaskDraft = {
@@ -63,9 +66,15 @@ export function useTaskDraft(taskId: string | null): TaskDraftEditor {
       setIsSubmitted(false);
       void updateDraft(draftId, () => undefined);
     },
+    registerInput(fieldName, textInput) {
+      inputsByName.current.set(fieldName, textInput);
+    },
     queueDraft(onQueued) {
       setIsSubmitted(issues.length > 0);
-      if (issues.length > 0) return device.playHaptic('error');
+      if (issues[0]) {
+        inputsByName.current.get(issues[0].path[0])?.focus();
+        return device.playHaptic('error');
+      }
 
       // A second tap in the same frame finds the stored draft already removed.
       void updateDraft(draftId, (current) => {
