@@ -1,4 +1,3 @@
-import { writeStoredValue } from '@kezek/app/src/data/storedValues';
 import { DAY_MS } from '@kezek/domain';
 import { waitFor } from '@testing-library/react-native';
 import { firestore } from '../../dev/fixtures/emulatorFirestore';
@@ -47,6 +46,18 @@ test('restores 5 answers and 2 photos after the app is killed', async () => {
   expect(phone.screen.getByLabelText('Notes')).toHaveDisplayValue('Order napkins');
   expect(phone.screen.getAllByLabelText(/^Photo \d of 2$/)).toHaveLength(2);
   expect(phone.fakes.photos.fileUrisByPhotoId.size).toBe(2);
+});
+
+test('keeps a photo whose removal was undone after the app is killed', async () => {
+  const { phone } = await createOpenChecklistFixture({ items: [PHOTO_ITEM] });
+  await phone.pressControl('Camera');
+  await phone.pressControl('Remove photo 1');
+  await phone.pressControl('Undo');
+
+  await restartAndReopenChecklist(phone);
+
+  expect(await phone.findControl('Photo 1 of 1')).toBeOnTheScreen();
+  expect(phone.fakes.photos.fileUrisByPhotoId.size).toBe(1);
 });
 
 test('adds the photo of a pick during which the system ended the app', async () => {
@@ -172,16 +183,12 @@ test("lists the new day's checklist beside yesterday's draft on a day that start
   expect(phone.screen.getByText(/^Due \d\d:\d\d$/)).toBeOnTheScreen();
 });
 
-test('deletes the file of a photo that is in no stored draft when a session starts', async () => {
-  const { employee } = await createChecklistFixture();
+test('deletes the file of a removed photo when the next session starts', async () => {
+  const { phone } = await createOpenChecklistFixture({ items: [PHOTO_ITEM] });
+  await phone.pressControl('Camera');
+  await phone.pressControl('Remove photo 1');
 
-  const phone = await launchApp(employee, ({ photos, storage }) => {
-    photos.fileUrisByPhotoId.set('orphan', 'file:///orphan.jpg');
-    void writeStoredValue(storage, `kezek/employees/${employee.id}/drafts/photo/orphan`, {
-      isInStoredDraft: false,
-      uploadedAt: null,
-    });
-  });
+  await phone.restart();
 
   await waitFor(() => expect(phone.fakes.photos.fileUrisByPhotoId.size).toBe(0));
 });

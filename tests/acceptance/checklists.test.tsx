@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { addSamplePhoto } from '../../dev/fixtures/photos/addSamplePhoto';
 import { createPosition, RESTAURANT_SITE } from '../../dev/fixtures/positions';
 import {
@@ -132,6 +132,19 @@ describe('photos', () => {
     await phone.pressControl('Upload photo 1 again');
 
     expect(await phone.screen.findByLabelText('Photo 1 is uploaded')).toBeOnTheScreen();
+  });
+
+  test('loads a photo again on Retry in the viewer', async () => {
+    const phone = await launchChecklist({ items: [PHOTO_ITEM] });
+    const findFullImage = () => waitFor(() => phone.screen.UNSAFE_getAllByProps({ contentFit: 'contain' })[0]);
+    await phone.pressControl('Camera');
+    await phone.pressControl('Photo 1 of 1');
+    fireEvent(await findFullImage(), 'error');
+
+    await phone.pressControl('Retry');
+
+    await findFullImage();
+    expect(phone.screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 
   test('adds 10 of 12 selected photos', async () => {

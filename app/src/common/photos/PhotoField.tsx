@@ -7,6 +7,7 @@ import { CameraIcon, CameraOffIcon, GalleryIcon } from '../../components/icons';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../data/connectivity/ConnectivityProvider';
+import { showToast } from '../../services/showToast';
 import { PhotoStrip } from './PhotoStrip';
 import { PhotoUploadOverlay } from './PhotoUploadOverlay';
 import { usePhotoPicker, type PhotoPickerOptions } from './usePhotoPicker';
@@ -33,13 +34,9 @@ export function PhotoField({
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { uploadPhotos, deleteLocalPhotos } = usePhotoUploader();
+  const { uploadPhotos, setInStoredDraft } = usePhotoUploader();
   const remainingCount = maxCount - photoIds.length;
-  const { pickPhotos, activeSource, isCameraDenied } = usePhotoPicker({
-    remainingCount,
-    draftKey,
-    onAdd: (photoId) => onChange((currentIds) => [...currentIds, photoId].slice(0, maxCount)),
-  });
+  const { pickPhotos, activeSource, isCameraDenied } = usePhotoPicker({ remainingCount, draftKey, onAdd: addPhoto });
 
   const joinedIds = photoIds.join();
   useEffect(() => {
@@ -47,9 +44,21 @@ export function PhotoField({
     if (isOnline && joinedIds) void Promise.allSettled(joinedIds.split(',').map((photoId) => uploadPhotos([photoId])));
   }, [isOnline, joinedIds, uploadPhotos]);
 
+  function addPhoto(photoId: string): void {
+    onChange((currentIds) => [...new Set([...currentIds, photoId])].slice(0, maxCount));
+  }
+
+  function restorePhoto(photoId: string): void {
+    setInStoredDraft(photoId, draftKey !== undefined);
+    addPhoto(photoId);
+  }
+
+  /** A camera photo has no other copy, so its files are kept for Undo. */
   function removePhoto(photoId: string): void {
     onChange((currentIds) => currentIds.filter((id) => id !== photoId));
-    deleteLocalPhotos([photoId]);
+    setInStoredDraft(photoId, false);
+    const action = { label: t('common.undo'), onPress: () => restorePhoto(photoId) };
+    showToast({ kind: 'success', message: t('photos.removed'), action });
   }
 
   return (

@@ -65,6 +65,12 @@ export class PhotoUploader {
     }
   };
 
+  /** The files of a photo that is in no stored draft are deleted when the next session starts. */
+  readonly setInStoredDraft = (photoId: string, isInStoredDraft: boolean): void => {
+    const photo = this.getLocalPhoto(photoId);
+    void this.account.drafts.saveDraft(LOCAL_PHOTO_KIND, photoId, photo && { ...photo, isInStoredDraft });
+  };
+
   private getLocalPhoto(photoId: string): LocalPhoto | undefined {
     return this.account.drafts.getStore(LOCAL_PHOTO_KIND).getState()[photoId];
   }

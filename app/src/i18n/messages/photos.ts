@@ -18,6 +18,7 @@ export const photoMessages = {
     kk: '{{number}}-фотоны алып тастау',
     zh: '移除照片 {{number}}',
   },
+  removed: { en: 'Photo removed', ru: 'Фото убрано', kk: 'Фото алынып тасталды', zh: '已移除照片' },
   waiting: {
     en: 'Photo {{number}} is waiting to upload',
     ru: 'Фото {{number}} ждёт загрузки',
