@@ -1,4 +1,6 @@
+import { DAY_MS } from '@kezek/domain';
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { getRelativeTime } from '../support/checklistFixtures';
 import { buildSite, createSitesFixture } from '../support/siteFixtures';
 import { launchApp } from '../support/TestPhone';
 
@@ -91,6 +93,22 @@ describe('site editor', () => {
     ]);
   });
 
+  test('says that a checklist assigned after its due time starts tomorrow', async () => {
+    const { business, inspector, template } = await createSitesFixture([SITES[0]]);
+    await business.setDocuments('checklistTemplates', [
+      { ...template, id: 'opening', title: 'Opening the hall', dueTime: getRelativeTime(-3) },
+    ]);
+    const phone = await openSiteMap(inspector);
+    await phone.pressControl('Edit site');
+    await phone.pressControl(/1 checklist/);
+
+    await phone.pressControl('Opening the hall');
+    await phone.pressControl('Done');
+    await phone.pressControl('Save');
+
+    expect(await phone.screen.findByText('Assigned from tomorrow')).toBeOnTheScreen();
+  });
+
   test("adds a site at the phone's position where only Time is enabled", async () => {
     const { inspector } = await createSitesFixture([], { enabledModules: ['time'] });
     const phone = await launchApp(inspector, ({ location }) => (location.permissionStatus = 'requestable'));
@@ -172,9 +190,52 @@ describe('site editor', () => {
   });
 });
 
+describe('template editor', () => {
+  async function openTemplateWithSecondItem() {
+    const { business, inspector } = await createSitesFixture([SITES[0]]);
+    const phone = await openSiteMap(inspector);
+    await phone.pressControl('Templates');
+    await phone.pressControl(/^Closing the hall/);
+    await phone.pressControl('Add an item');
+    await phone.fillField('Item 2', 'Door is locked');
+    return { business, phone };
+  }
+
+  test('keeps the id and text of an item that is moved', async () => {
+    const { business, phone } = await openTemplateWithSecondItem();
+
+    await phone.pressControl(/: Item 1$/);
+    await phone.pressControl('Move down');
+    await waitFor(() => expect(phone.screen.getByLabelText('Item 1')).toHaveDisplayValue('Door is locked'));
+    await phone.pressControl('Save');
+
+    await waitFor(async () =>
+      expect(await business.listDocuments('checklists')).toMatchObject([
+        { items: [{ text: 'Door is locked' }, { id: 'lights', text: 'Lights are off' }] },
+      ]),
+    );
+  });
+
+  test('restores a removed item on Undo', async () => {
+    const { phone } = await openTemplateWithSecondItem();
+    await phone.pressControl(/: Item 2$/);
+    await phone.pressControl('Remove');
+
+    await phone.pressControl('Undo');
+
+    expect(await phone.screen.findByLabelText('Item 2')).toHaveDisplayValue('Door is locked');
+  });
+});
+
 describe('site reminders', () => {
-  function listReminderSiteNames({ fakes }) {
-    return fakes.geofences.registeredGeofences.map(({ message }) => message.title.replace('You are near ', ''));
+  function listGeofenceIds({ fakes }) {
+    return fakes.geofences.registeredGeofences.map(({ id }) => id);
+  }
+
+  function listReminderTexts({ fakes }, entryMs) {
+    return fakes.geofences.registeredGeofences
+      .flatMap(({ periods }) => periods.filter(({ startMs, endMs }) => startMs <= entryMs && entryMs < endMs))
+      .map(({ message }) => `${message.title}. ${message.body}`);
   }
 
   async function openReminderExplainer(employee, configureFakes?) {
@@ -189,7 +250,7 @@ describe('site reminders', () => {
     const fixture = await createSitesFixture(sites);
     const phone = await openReminderExplainer(fixture.inspector);
     await phone.pressControl('Continue');
-    await waitFor(() => expect(listReminderSiteNames(phone)).not.toEqual([]));
+    await waitFor(() => expect(listGeofenceIds(phone)).not.toEqual([]));
     return { ...fixture, phone };
   }
 
@@ -197,20 +258,48 @@ describe('site reminders', () => {
     const sites = Array.from({ length: 25 }, (_, index) => buildSite(`${25 - index}`, index * 500));
     const { business, phone } = await createRemindersFixture(sites);
     await waitFor(() =>
-      expect(listReminderSiteNames(phone).join(' ')).toBe('25 24 23 22 21 20 19 18 17 16 15 14 13 12 11 10 9 8 7 6'),
+      expect(listGeofenceIds(phone).join(' ')).toBe('25 24 23 22 21 20 19 18 17 16 15 14 13 12 11 10 9 8 7 6'),
     );
 
     await business.update({ siteRemindersAllowed: false });
 
-    await waitFor(() => expect(listReminderSiteNames(phone)).toEqual([]));
+    await waitFor(() => expect(listGeofenceIds(phone)).toEqual([]));
   });
 
-  test("removes a site's geofence when its run is sent", async () => {
+  test("removes today's reminder for a site when its run is sent", async () => {
     const { phone, sendRun } = await createRemindersFixture(SITES);
 
     await sendRun('hall');
 
-    await waitFor(() => expect(listReminderSiteNames(phone)).toEqual(['Warehouse']));
+    await waitFor(() =>
+      expect(listReminderTexts(phone, Date.now())).toEqual(['You are near Warehouse. Not sent yet: Closing the hall']),
+    );
+  });
+
+  test("keeps tomorrow's reminder after today's run is sent and the app is closed", async () => {
+    const { phone, sendRun } = await createRemindersFixture([SITES[0]]);
+    await sendRun('hall');
+    await waitFor(() => expect(listReminderTexts(phone, Date.now())).toEqual([]));
+
+    await phone.kill();
+
+    expect(listReminderTexts(phone, Date.now() + DAY_MS)).toEqual([
+      'You are near Hall. Not sent yet: Closing the hall',
+    ]);
+  });
+
+  test('keeps the geofences when the app starts offline with an expired cache', async () => {
+    const { phone } = await createRemindersFixture([SITES[0]]);
+    const { storage } = phone.fakes;
+    phone.disconnect();
+    await phone.kill();
+    for (const key of await storage.getAllKeys()) if (key.endsWith('/cache')) await storage.removeItem(key);
+
+    phone.launch();
+
+    await phone.pressControl('Settings');
+    await phone.findControl('Remind me at the site');
+    expect(listGeofenceIds(phone)).toEqual(['hall']);
   });
 
   test.each([
@@ -229,7 +318,7 @@ describe('site reminders', () => {
 
     await disableReminders(phone);
 
-    await waitFor(() => expect(listReminderSiteNames(phone)).toEqual([]));
+    await waitFor(() => expect(listGeofenceIds(phone)).toEqual([]));
   });
 
   test('shows no system prompt when the explainer is dismissed', async () => {

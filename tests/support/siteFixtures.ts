@@ -1,18 +1,7 @@
-import {
-  createChecklist,
-  getBusinessDate,
-  getTimeOfDay,
-  HOUR_MS,
-  type Business,
-  type ChecklistTemplate,
-  type Site,
-} from '@kezek/domain';
+import { createChecklist, getBusinessDate, type Business, type ChecklistTemplate, type Site } from '@kezek/domain';
 import { createPosition, RESTAURANT_SITE } from '../../dev/fixtures/positions';
 import { createTestBusiness } from '../../dev/fixtures/TestBusiness';
-
-function getRelativeTimeOfDay(offsetHours: number) {
-  return getTimeOfDay(Date.now() + offsetHours * HOUR_MS, 'Asia/Almaty');
-}
+import { getRelativeTime } from './checklistFixtures';
 
 /** A site `northMeters` north of the seeded restaurant. Its id is its name in kebab case. */
 export function buildSite(name: string, northMeters = 0): Site {
@@ -24,7 +13,7 @@ export function buildSite(name: string, northMeters = 0): Site {
 export async function createSitesFixture(sites: Site[], overrides: Partial<Business> = {}) {
   const business = await createTestBusiness({
     enabledModules: ['time', 'checklists'],
-    dayStartTime: getRelativeTimeOfDay(-12),
+    dayStartTime: getRelativeTime(-12),
     ...overrides,
   });
   const date = getBusinessDate(Date.now(), business.data);
@@ -32,7 +21,7 @@ export async function createSitesFixture(sites: Site[], overrides: Partial<Busin
     id: 'closing',
     title: 'Closing the hall',
     items: [{ id: 'lights', text: 'Lights are off', type: 'bool' }],
-    dueTime: getRelativeTimeOfDay(3),
+    dueTime: getRelativeTime(3),
     repeat: 'daily',
     weekday: null,
     onSiteOnly: false,

@@ -15,13 +15,14 @@ const MAX_PRESENTED_ID_COUNT = 100;
 /** Phones detect geofences by Wi-Fi and cell position, which misses smaller circles. */
 const MIN_GEOFENCE_RADIUS_METERS = 100;
 
+const periodSchema = z.object({
+  startMs: z.number(),
+  endMs: z.number(),
+  message: z.object({ id: z.string(), title: z.string(), body: z.string(), module: z.enum(MODULE_NAMES) }),
+});
+
 /** What the task needs to present a message. It runs with no screens, session or translations. */
-const digestSchema = z.array(
-  z.object({
-    message: z.object({ id: z.string(), title: z.string(), body: z.string(), module: z.enum(MODULE_NAMES) }),
-    expiresAt: z.number(),
-  }),
-);
+const digestSchema = z.array(z.object({ id: z.string(), periods: z.array(periodSchema) }));
 
 interface GeofenceEvent {
   eventType: Location.GeofencingEventType;
@@ -37,21 +38,23 @@ function enqueueOperation(operation: () => Promise<void>): Promise<void> {
 }
 
 /** Registering a geofence fires Enter if the phone is already inside it, so the same entry is reported repeatedly. */
-async function presentMessageOnce(messageId: string | undefined): Promise<void> {
+async function presentMessageOnce(geofenceId: string | undefined): Promise<void> {
   const [digest = [], presentedIds = []] = await Promise.all([
     readStoredValue(AsyncStorage, DIGEST_KEY, digestSchema),
     readStoredValue(AsyncStorage, PRESENTED_IDS_KEY, z.array(z.string())),
   ]);
-  const message = digest.find((entry) => entry.message.id === messageId && entry.expiresAt > Date.now())?.message;
+  const nowMs = Date.now();
+  const periods = digest.find(({ id }) => id === geofenceId)?.periods;
+  const message = periods?.find(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs)?.message;
   if (!message || presentedIds.includes(message.id)) return;
 
   await pushGateway.present(message);
   await writeStoredValue(AsyncStorage, PRESENTED_IDS_KEY, [...presentedIds, message.id].slice(-MAX_PRESENTED_ID_COUNT));
 }
 
-function toRegion({ lat, lng, radiusM, message }: Geofence): Location.LocationRegion {
+function toRegion({ id, lat, lng, radiusM }: Geofence): Location.LocationRegion {
   return {
-    identifier: message.id,
+    identifier: id,
     latitude: lat,
     longitude: lng,
     radius: Math.max(radiusM, MIN_GEOFENCE_RADIUS_METERS),
@@ -61,7 +64,7 @@ function toRegion({ lat, lng, radiusM, message }: Geofence): Location.LocationRe
 }
 
 async function replaceGeofences(geofences: Geofence[]): Promise<void> {
-  await writeStoredValue(AsyncStorage, DIGEST_KEY, digestSchema.parse(geofences));
+  await writeStoredValue(AsyncStorage, DIGEST_KEY, geofences);
 
   if (geofences.length > 0) {
     await Location.startGeofencingAsync(TASK_NAME, geofences.map(toRegion));

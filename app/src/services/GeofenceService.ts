@@ -2,11 +2,18 @@ import type { Circle } from '@kezek/domain';
 import type { DevicePermission } from './DevicePermission';
 import type { PushMessage } from './PushGateway';
 
-export interface Geofence extends Circle {
-  /** Presented on entry, once for each `message.id`, even if the app is not running. */
+interface GeofencePeriod {
+  startMs: number;
+  /** Exclusive. */
+  endMs: number;
+  /** Presented on the first entry within the period, even if the app is not running. */
   message: PushMessage;
-  /** After this instant, entry presents nothing. */
-  expiresAt: number;
+}
+
+export interface Geofence extends Circle {
+  id: string;
+  /** An entry outside all of them presents nothing. */
+  periods: GeofencePeriod[];
 }
 
 /** Its permission is background location, which the system grants only after foreground location. */

@@ -38,7 +38,10 @@ export function listTodayChecklists(
 }
 
 /** The nearest site that contains `position`; otherwise the nearest of all; with no position, the first by name. */
-export function selectCurrentSite(sites: Site[], position: Coordinates | null): Site | undefined {
+export function selectCurrentSite<Candidate extends Site>(
+  sites: Candidate[],
+  position: Coordinates | null,
+): Candidate | undefined {
   if (!position) return sortByName(sites)[0];
   return findContainingCircle(sites, position) ?? sortByDistance(sites, position)[0];
 }

@@ -3,6 +3,7 @@ import {
   listTodayChecklists,
   OPEN_END_DATE,
   type Checklist,
+  type ChecklistRun,
   type TodayChecklist,
 } from '@kezek/domain';
 import { useMemo } from 'react';
@@ -10,6 +11,7 @@ import { combineQueries } from '../../data/queries/combineQueries';
 import { useLiveQuery, type LiveQuery } from '../../data/queries/useLiveQuery';
 import { useSession } from '../../data/session/sessionContexts';
 import { useNow } from '../../data/useNow';
+import { useAssignedChecklists } from './sites/useAssignedChecklists';
 
 /** A query by date has no stored copy on a day that starts offline, when checklists must still open. */
 export function applyOfflineDefault<Data>(query: LiveQuery<Data>, defaultData: Data): LiveQuery<Data> {
@@ -19,7 +21,7 @@ export function applyOfflineDefault<Data>(query: LiveQuery<Data>, defaultData: D
 /** Every checklist that can be due on or after `date`. */
 export function useChecklistsFrom(date: string): LiveQuery<Checklist[]> {
   // Two queries, so that the large one has no date in its key and its stored copy outlasts the day.
-  const assigned = useLiveQuery({ collection: 'checklists', where: [['endDate', '==', OPEN_END_DATE]] });
+  const assigned = useAssignedChecklists();
   const unassigned = useLiveQuery({
     collection: 'checklists',
     where: [
@@ -38,17 +40,21 @@ export function useChecklistsFrom(date: string): LiveQuery<Checklist[]> {
   );
 }
 
+export function useSentRuns(date: string): LiveQuery<ChecklistRun[]> {
+  const runs = useLiveQuery({ collection: 'checklistRuns', where: [['date', '==', date]] });
+  return useMemo(() => applyOfflineDefault(runs, []), [runs]);
+}
+
 /** Today's checklists at every site, each with its run and status, earliest due first. */
 export function useTodayChecklists(): LiveQuery<TodayChecklist[]> {
   const { business } = useSession();
   const nowMs = useNow();
   const clock = useMemo(() => createBusinessClock(nowMs, business), [nowMs, business]);
   const checklists = useChecklistsFrom(clock.today);
-  const runs = useLiveQuery({ collection: 'checklistRuns', where: [['date', '==', clock.today]] });
+  const runs = useSentRuns(clock.today);
 
   return useMemo(
-    () =>
-      combineQueries([checklists, applyOfflineDefault(runs, [])], (...inputs) => listTodayChecklists(...inputs, clock)),
+    () => combineQueries([checklists, runs], (...inputs) => listTodayChecklists(...inputs, clock)),
     [checklists, runs, clock],
   );
 }

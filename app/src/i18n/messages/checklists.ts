@@ -1,18 +1,6 @@
 import type { ChecklistErrorCode, MessageCatalog, Translation } from '@kezek/domain';
 
 export const checklistMessages = {
-  sentCount: {
-    en: '{{done}} of {{total}} sent',
-    ru: 'Сдано {{done}} из {{total}}',
-    kk: '{{done}}/{{total}} дайын',
-    zh: '已交 {{done}}/{{total}}',
-  },
-  overdueCount: {
-    en: '{{count}} overdue',
-    ru: 'Просрочено: {{count}}',
-    kk: 'Мерзімі өтті: {{count}}',
-    zh: '{{count}} 项逾期',
-  },
   noneToday: { en: 'None today', ru: 'Сегодня нет', kk: 'Бүгін жоқ', zh: '今天没有' },
   sentBy: {
     en: 'Sent {{time}} by {{name}}',
@@ -66,39 +54,25 @@ export const checklistMessages = {
     },
   },
   today: {
-    siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '场所地图' },
-    otherSites: { en: 'Other sites', ru: 'Другие объекты', kk: 'Басқа нысандар', zh: '其他场所' },
-    insideSite: { en: 'You are here', ru: 'Вы здесь', kk: 'Осындасыз', zh: '您在这里' },
-    distance: { en: '{{distance}} away', ru: '{{distance}} от вас', kk: '{{distance}} жерде', zh: '距您 {{distance}}' },
+    siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '地点地图' },
+    otherSites: { en: 'Other sites', ru: 'Другие объекты', kk: 'Басқа нысандар', zh: '其他地点' },
     earlierDrafts: {
       en: 'Unsent drafts',
       ru: 'Неотправленные черновики',
       kk: 'Жіберілмеген жауаптар',
       zh: '未发送的草稿',
     },
-    emptySite: {
-      en: 'No checklists at this site today.',
-      ru: 'На этом объекте сегодня нет чек-листов.',
-      kk: 'Бүгін бұл нысанда чек-парақ жоқ.',
-      zh: '该场所今天没有检查表。',
-    },
-    emptyTitle: {
-      en: 'No checklists today',
-      ru: 'Сегодня чек-листов нет',
-      kk: 'Бүгін чек-парақ жоқ',
-      zh: '今天没有检查表',
-    },
     emptyText: {
       en: 'Checklists appear here when an inspector assigns them to a site.',
       ru: 'Чек-листы появятся здесь, когда инспектор назначит их объекту.',
       kk: 'Инспектор нысанға чек-парақ тағайындағанда, ол осында шығады.',
-      zh: '检查员为场所分配检查表后，会显示在这里。',
+      zh: '检查员为地点分配检查表后，会显示在这里。',
     },
     emptyInspectorText: {
       en: 'Open the map to add a site and assign its checklists.',
       ru: 'Откройте карту, чтобы добавить объект и назначить ему чек-листы.',
       kk: 'Нысан қосып, чек-парақ тағайындау үшін картаны ашыңыз.',
-      zh: '打开地图，添加场所并分配检查表。',
+      zh: '打开地图，添加地点并分配检查表。',
     },
   },
   fill: {
@@ -178,14 +152,14 @@ export const checklistMessages = {
     },
   },
   analytics: {
-    title: { en: 'Site analytics', ru: 'Аналитика объектов', kk: 'Нысандар талдауы', zh: '场所统计' },
+    title: { en: 'Site analytics', ru: 'Аналитика объектов', kk: 'Нысандар талдауы', zh: '地点统计' },
     allSites: {
       en: 'Done at all sites',
       ru: 'Сдано по всем объектам',
       kk: 'Барлық нысанда орындалды',
-      zh: '全部场所完成率',
+      zh: '全部地点完成率',
     },
-    bySite: { en: 'By site', ru: 'По объектам', kk: 'Нысандар бойынша', zh: '按场所' },
+    bySite: { en: 'By site', ru: 'По объектам', kk: 'Нысандар бойынша', zh: '按地点' },
     lateCount: {
       en: '{{count}} sent late',
       ru: 'С опозданием: {{count}}',
@@ -243,6 +217,6 @@ export const checklistErrorMessages = {
     en: 'You were {{distanceMeters}} m from the site. Send it from there.',
     ru: 'Вы были в {{distanceMeters}} м от объекта. Отправьте, находясь на месте.',
     kk: 'Сіз нысаннан {{distanceMeters}} м жерде болдыңыз. Нысанда тұрып жіберіңіз.',
-    zh: '您当时距场所 {{distanceMeters}} 米，请到现场发送。',
+    zh: '您当时距地点 {{distanceMeters}} 米，请到现场发送。',
   },
 } satisfies Record<ChecklistErrorCode, Translation>;

@@ -26,6 +26,12 @@ export const siteMessages = {
     kk: 'Бүгін чек-парақ жоқ',
     zh: '今天没有检查表',
   },
+  assignedFromTomorrow: {
+    en: 'Assigned from tomorrow',
+    ru: 'С завтрашнего дня',
+    kk: 'Ертеңнен бастап',
+    zh: '明天起生效',
+  },
   radius: { en: 'Radius {{distance}}', ru: 'Радиус {{distance}}', kk: 'Радиусы {{distance}}', zh: '半径 {{distance}}' },
   distanceFromUser: {
     en: '{{distance}} from you',

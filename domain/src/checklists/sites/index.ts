@@ -2,7 +2,7 @@ export * from './checklist';
 export * from './checklistAssignment';
 export * from './checklistTemplate';
 export * from './mapBounds';
-export * from './selectReminderSites';
+export * from './planSiteReminders';
 export * from './site';
 export * from './siteCommands';
 export * from './siteProgress';

@@ -1,4 +1,4 @@
-import { getBusinessDate, getRunId, type AssignmentDay, type Checklist } from '@kezek/domain';
+import { createBusinessClock, getRunId, type AssignmentDay, type Checklist } from '@kezek/domain';
 import { queryDocuments } from '../../database/documents';
 import type { CommandContext } from '../../pipeline/context';
 
@@ -14,14 +14,14 @@ export async function loadCurrentChecklists(
   field: 'siteId' | 'templateId',
   id: string,
 ): Promise<CurrentChecklists> {
-  const date = getBusinessDate(nowMs, business);
-  const query = collections.checklists.where(field, '==', id).where('endDate', '>=', date);
+  const clock = createBusinessClock(nowMs, business);
+  const query = collections.checklists.where(field, '==', id).where('endDate', '>=', clock.today);
   const checklists = await queryDocuments(transaction, query);
-  const runRefs = checklists.map((checklist) => collections.checklistRuns.doc(getRunId(checklist.id, date)));
+  const runRefs = checklists.map((checklist) => collections.checklistRuns.doc(getRunId(checklist.id, clock.today)));
   const runSnapshots = runRefs.length > 0 ? await transaction.getAll(...runRefs) : [];
   const sentChecklistIds = runSnapshots.flatMap((snapshot) => snapshot.data()?.checklistId ?? []);
 
-  return { checklists, day: { date, sentChecklistIds } };
+  return { checklists, day: { ...clock, sentChecklistIds } };
 }
 
 export function writeChecklists({ transaction, collections }: CommandContext, checklists: Checklist[]): void {

@@ -23,7 +23,7 @@ async function createInspectorFixture(overrides?) {
   return {
     business,
     inspector,
-    createSite: (changes?, options?) =>
+    saveSite: (changes?, options?) =>
       inspector.executeCommand('saveSite', { ...SITE_DETAILS, siteId: null, ...changes }, options),
     createTemplate: (changes?) =>
       inspector.executeCommand('saveChecklistTemplate', {
@@ -35,9 +35,9 @@ async function createInspectorFixture(overrides?) {
 
 /** A template assigned on Monday the 1st. The returned commands run on Wednesday the 3rd. */
 async function createAssignmentFixture(definitionChanges?) {
-  const { business, inspector, createSite, createTemplate } = await createInspectorFixture();
+  const { business, inspector, saveSite, createTemplate } = await createInspectorFixture();
   const { templateId } = await createTemplate(definitionChanges);
-  const { siteId } = await createSite({ templateIds: [templateId] }, getMarchClock(1));
+  const { siteId } = await saveSite({ templateIds: [templateId] }, getMarchClock(1));
   const [{ id: checklistId }] = await business.listDocuments('checklists');
   const executeCommand = (name, input) => inspector.executeCommand(name, input, getMarchClock(3));
 
@@ -74,9 +74,9 @@ async function createAssignmentFixture(definitionChanges?) {
 
 describe('saveSite', () => {
   test('creates a site with a trimmed name where only Time is enabled', async () => {
-    const { business, inspector, createSite } = await createInspectorFixture({ enabledModules: ['time'] });
+    const { business, inspector, saveSite } = await createInspectorFixture({ enabledModules: ['time'] });
 
-    const { siteId } = await createSite({ name: '  Terrace ' });
+    const { siteId } = await saveSite({ name: '  Terrace ' });
 
     expect(await business.listDocuments('sites')).toEqual([
       { id: siteId, name: 'Terrace', lat: 43.25, lng: 76.95, radiusM: 80, createdBy: inspector.id, isArchived: false },
@@ -90,9 +90,9 @@ describe('saveSite', () => {
     [{ siteId: 'unknown' }, 'not_found'],
     [{ templateIds: [] }, 'module_disabled'],
   ])('rejects %j with %s where only Time is enabled', async (changes, code) => {
-    const { createSite } = await createInspectorFixture({ enabledModules: ['time'] });
+    const { saveSite } = await createInspectorFixture({ enabledModules: ['time'] });
 
-    await expect(createSite(changes)).rejects.toMatchObject({ code });
+    await expect(saveSite(changes)).rejects.toMatchObject({ code });
   });
 
   test('rejects a manager', async () => {
@@ -104,13 +104,13 @@ describe('saveSite', () => {
   });
 
   test('rejects the 301st site', async () => {
-    const { business, createSite } = await createInspectorFixture();
+    const { business, saveSite } = await createInspectorFixture();
     await business.setDocuments(
       'sites',
       Array.from({ length: 300 }, (_, index) => buildSite(`Site ${index}`)),
     );
 
-    await expect(createSite()).rejects.toMatchObject({ code: 'site_limit_reached' });
+    await expect(saveSite()).rejects.toMatchObject({ code: 'site_limit_reached' });
   });
 
   test('rejects an archived site', async () => {
@@ -121,9 +121,9 @@ describe('saveSite', () => {
   });
 
   test('ignores a template that has been deleted', async () => {
-    const { business, createSite } = await createInspectorFixture();
+    const { business, saveSite } = await createInspectorFixture();
 
-    await createSite({ templateIds: ['deleted'] });
+    await saveSite({ templateIds: ['deleted'] });
 
     expect(await business.listDocuments('checklists')).toEqual([]);
   });
@@ -134,6 +134,24 @@ describe('assignment', () => {
     const { listDueDays } = await createAssignmentFixture();
 
     expect(await listDueDays()).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  });
+
+  test('starts on the next day when the due time has passed', async () => {
+    const { listDueDays } = await createAssignmentFixture({ dueTime: '11:59' });
+
+    expect(await listDueDays()).toEqual([2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  });
+
+  test('keeps one checklist when a site is saved again before the assignment starts', async () => {
+    const { business, saveSite, createTemplate } = await createInspectorFixture();
+    const { templateId } = await createTemplate({ dueTime: '10:00' });
+    const { siteId } = await saveSite({ templateIds: [templateId] }, getMarchClock(1));
+
+    await saveSite({ siteId, templateIds: [templateId] }, getMarchClock(1));
+
+    expect(await business.listDocuments('checklists')).toMatchObject([
+      { startDate: '2027-03-02', endDate: '9999-12-31' },
+    ]);
   });
 
   test('is unchanged when templateIds is null', async () => {
@@ -194,6 +212,13 @@ describe('saveChecklistTemplate', () => {
     ['daily', 'Fridays', {}, { repeat: 'weekly', weekday: 5 }, [1, 2, 5]],
     ['daily', 'Wednesdays', {}, { repeat: 'weekly', weekday: 3 }, [1, 2, 3, 10]],
     ['Mondays', 'daily', { repeat: 'weekly', weekday: 1 }, {}, [1, 3, 4, 5, 6, 7, 8, 9, 10]],
+    [
+      'Mondays',
+      'daily, already past due',
+      { repeat: 'weekly', weekday: 1 },
+      { dueTime: '10:00' },
+      [1, 4, 5, 6, 7, 8, 9, 10],
+    ],
   ])('keeps past days when the schedule changes from %s to %s', async (_from, _to, initial, changes, expected) => {
     const { editTemplate, listDueDays } = await createAssignmentFixture(initial);
 

@@ -5,6 +5,7 @@ import { LocationIcon } from '../../../components/icons';
 import { ListRow } from '../../../components/ListRow';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { StatusChip } from '../../../components/StatusChip';
+import { useHasPermission } from '../../../data/session/sessionContexts';
 import { useFormatters } from '../../../data/useFormatters';
 import { SITE_APPEARANCES } from './siteAppearances';
 import { formatSiteProgress } from './siteText';
@@ -47,17 +48,16 @@ interface SiteRowProps {
 export function SiteRow({ site, position, onPress }: SiteRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const idleText = useHasPermission('checklists.fill')
+    ? t('sites.nothingDue')
+    : t('sites.radius', { distance: formatDistance(site.radiusM) });
 
   return (
     <SiteRowContent
       siteId={site.id}
       name={site.name}
       status={site.status}
-      subtitle={
-        site.status === 'idle'
-          ? t('sites.radius', { distance: formatDistance(site.radiusM) })
-          : formatSiteProgress(t, site)
-      }
+      subtitle={site.status === 'idle' ? idleText : formatSiteProgress(t, site)}
       distanceText={position && formatDistance(calculateDistanceMeters(position, site))}
       isInside={position !== null && isWithinRadius(position, site)}
       onPress={onPress}

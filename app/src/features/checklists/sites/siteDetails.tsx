@@ -5,21 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import {
-  ClipboardIcon,
-  ClockIcon,
-  EditIcon,
-  LocationIcon,
-  LocationOffIcon,
-  SettingsIcon,
-} from '../../../components/icons';
+import { EditIcon, LocationIcon, LocationOffIcon, SettingsIcon } from '../../../components/icons';
 import { layoutStyles } from '../../../components/layoutStyles';
-import { ListRow } from '../../../components/ListRow';
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import { useHasPermission } from '../../../data/session/sessionContexts';
 import { useFormatters } from '../../../data/useFormatters';
-import { ChecklistRow } from '../ChecklistRow';
 import type { SiteSummary } from './useSiteSummaries';
 
 interface SitePositionProps {
@@ -48,16 +39,6 @@ export function SiteDistanceText({ site, position }: SitePositionProps): ReactNo
       {distance && ` · ${t('sites.distanceFromUser', { distance })}`}
     </Text>
   );
-}
-
-export function SiteChecklists({ site }: { site: SiteSummary }): ReactNode {
-  const { t } = useTranslation();
-
-  if (!useHasPermission('checklists.fill')) {
-    return <ListRow icon={ClockIcon} title={t('sites.map.markTitle')} subtitle={t('sites.map.markHint')} />;
-  }
-  if (site.status === 'idle') return <ListRow icon={ClipboardIcon} tone="neutral" title={t('sites.nothingDue')} />;
-  return site.checklists.map((entry) => <ChecklistRow key={entry.checklist.id} {...entry} />);
 }
 
 /** Opens the earliest unsent checklist and, for an inspector, the editor. Returns null if there is neither. */

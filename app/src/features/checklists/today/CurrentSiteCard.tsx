@@ -1,11 +1,4 @@
-import {
-  calculateDistanceMeters,
-  countRuns,
-  isWithinRadius,
-  type Position,
-  type Site,
-  type TodayChecklist,
-} from '@kezek/domain';
+import { calculateDistanceMeters, isWithinRadius, type Position, type Site } from '@kezek/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,30 +9,24 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../data/useFormatters';
-import { ChecklistRow } from '../ChecklistRow';
-import { formatSentCount } from '../useChecklistCaption';
-
-interface CurrentSiteCardProps {
-  site: Site;
-  position: Position | null;
-  checklists: TodayChecklist[];
-}
+import { SiteChecklists } from '../sites/SiteChecklists';
+import type { SiteSummary } from '../sites/useSiteSummaries';
 
 function DistanceChip({ site, position }: { site: Site; position: Position }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
 
-  if (isWithinRadius(position, site)) {
-    return <StatusChip icon={LocationIcon} tone="success" label={t('checklists.today.insideSite')} />;
-  }
+  if (isWithinRadius(position, site))
+    return <StatusChip icon={LocationIcon} tone="success" label={t('sites.inside')} />;
+
   const distance = formatDistance(calculateDistanceMeters(position, site));
-  return <StatusChip icon={LocationIcon} label={t('checklists.today.distance', { distance })} />;
+  return <StatusChip icon={LocationIcon} label={t('sites.distanceFromUser', { distance })} />;
 }
 
-export function CurrentSiteCard({ site, position, checklists }: CurrentSiteCardProps): ReactNode {
+export function CurrentSiteCard({ site, position }: { site: SiteSummary; position: Position | null }): ReactNode {
   const { t } = useTranslation();
-  const progressText = formatSentCount(t, checklists);
-  const doneRatio = countRuns(checklists).done / checklists.length;
+  const { status, doneCount, totalCount } = site;
+  const progressText = t('sites.progress', { doneCount, totalCount });
 
   return (
     <Card>
@@ -48,18 +35,22 @@ export function CurrentSiteCard({ site, position, checklists }: CurrentSiteCardP
           <Text role="heading" variant="headingLarge">
             {site.name}
           </Text>
-          <Text variant="caption" tone="neutral" isTabular>
-            {checklists.length > 0 ? progressText : t('checklists.today.emptySite')}
-          </Text>
+          {status !== 'idle' && (
+            <Text variant="caption" tone="neutral" isTabular>
+              {progressText}
+            </Text>
+          )}
         </View>
         {position && <DistanceChip site={site} position={position} />}
       </View>
-      {checklists.length > 0 && (
-        <ProgressBar ratio={doneRatio} label={progressText} tone={doneRatio === 1 ? 'success' : undefined} />
+      {status !== 'idle' && (
+        <ProgressBar
+          ratio={doneCount / totalCount}
+          label={progressText}
+          tone={status === 'done' ? 'success' : undefined}
+        />
       )}
-      {checklists.map((todayChecklist) => (
-        <ChecklistRow key={todayChecklist.checklist.id} {...todayChecklist} />
-      ))}
+      <SiteChecklists site={site} />
     </Card>
   );
 }

@@ -12,7 +12,8 @@ import { layoutStyles } from '../../../../components/layoutStyles';
 import { ListRow } from '../../../../components/ListRow';
 import { Notice } from '../../../../components/Notice';
 import { useHasPermission } from '../../../../data/session/sessionContexts';
-import { SiteChecklists, SiteDistanceText, SitePresenceChip, useSiteActions } from '../siteDetails';
+import { SiteChecklists } from '../SiteChecklists';
+import { SiteDistanceText, SitePresenceChip, useSiteActions } from '../siteDetails';
 import { useSiteSummaries, type SiteSummary } from '../useSiteSummaries';
 import { SiteList } from './SiteList';
 

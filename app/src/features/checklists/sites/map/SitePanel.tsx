@@ -6,7 +6,8 @@ import { Divider } from '../../../../components/Divider';
 import { layoutStyles } from '../../../../components/layoutStyles';
 import { Reveal } from '../../../../components/Reveal';
 import { Text } from '../../../../components/Text';
-import { SiteChecklists, SiteDistanceText, SitePresenceChip, useSiteActions } from '../siteDetails';
+import { SiteChecklists } from '../SiteChecklists';
+import { SiteDistanceText, SitePresenceChip, useSiteActions } from '../siteDetails';
 import type { SiteSummary } from '../useSiteSummaries';
 import { MapPanel } from './MapPanel';
 

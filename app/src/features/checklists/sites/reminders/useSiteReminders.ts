@@ -1,12 +1,14 @@
 import { MAX_REMINDER_SITE_COUNT, type Coordinates } from '@kezek/domain';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsForeground, useReconnectCount } from '../../../../data/connectivity/ConnectivityProvider';
+import { useLiveDocument } from '../../../../data/queries/useLiveQuery';
 import { useSession, useSignOutListener } from '../../../../data/session/sessionContexts';
+import { useBusinessDate } from '../../../../data/useNow';
 import { useSites } from '../../../../data/useSites';
 import type { Geofence } from '../../../../services/GeofenceService';
 import { useServices } from '../../../../services/Services';
-import { useTodayChecklists } from '../../useTodayChecklists';
+import { useChecklistsFrom, useSentRuns } from '../../useTodayChecklists';
 import { buildGeofences } from './buildGeofences';
 import { useReminderAccess } from './useReminderAccess';
 
@@ -27,30 +29,37 @@ function useForegroundPosition(isEnabled: boolean): Coordinates | null {
 /** Null while loading, so that the geofences of the app's previous run stay registered. */
 function useRequiredGeofences(): Geofence[] | null {
   const { t } = useTranslation();
-  const { business } = useSession();
+  const { business, employee } = useSession();
+  const hasPreferences = useLiveDocument('preferences', employee.id).status === 'ready';
   const { isSwitchedOn, backgroundPermission } = useReminderAccess();
+  const isAccessKnown = hasPreferences && backgroundPermission.status !== undefined;
   const isActive = isSwitchedOn && backgroundPermission.status === 'granted';
   const sites = useSites().data;
-  const todayChecklists = useTodayChecklists().data;
+  const today = useBusinessDate();
+  const checklists = useChecklistsFrom(today).data;
+  const runs = useSentRuns(today).data;
   const position = useForegroundPosition(isActive && (sites?.length ?? 0) > MAX_REMINDER_SITE_COUNT);
 
-  if (backgroundPermission.status === undefined) return null;
-  if (!isActive) return [];
-  return sites && todayChecklists ? buildGeofences(t, { business, sites, todayChecklists, position }) : null;
+  return useMemo(() => {
+    if (!isAccessKnown) return null;
+    if (!isActive) return [];
+    if (!sites || !checklists || !runs) return null;
+
+    const sentRunIds = new Set(runs.map(({ id }) => id));
+    return buildGeofences(t, business, { sites, checklists, sentRunIds, today, position });
+  }, [t, business, isAccessKnown, isActive, sites, checklists, runs, today, position]);
 }
 
 /** Keeps the phone's geofences equal to the sites that need a reminder. */
 export function useSiteReminders(): void {
   const { geofences } = useServices();
   const reconnectCount = useReconnectCount();
-  // The list is rebuilt on each render; its JSON changes only when the geofences do.
-  const serializedGeofences = JSON.stringify(useRequiredGeofences());
+  const requiredGeofences = useRequiredGeofences();
 
   // Android drops geofences while location is switched off, so each return to the foreground registers them again.
   useEffect(() => {
-    const requiredGeofences: Geofence[] | null = JSON.parse(serializedGeofences);
     if (requiredGeofences) void geofences.setGeofences(requiredGeofences);
-  }, [geofences, serializedGeofences, reconnectCount]);
+  }, [geofences, requiredGeofences, reconnectCount]);
 
   useSignOutListener(useCallback(() => void geofences.setGeofences([]), [geofences]));
 }
