@@ -20,12 +20,7 @@ interface PassCardProps {
   onRefusePress: (pass: VisitPass) => void;
 }
 
-export const PassCard = memo(function PassCard({
-  pass,
-  isExpired,
-
-  onRefusePress,
-}: PassCardProps): ReactNode {
+export const PassCard = memo(function PassCard({ pass, isExpired, onRefusePress }: PassCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatValidity, formatVisit } = usePassFormatters();
   const navigation = useNavigation();
