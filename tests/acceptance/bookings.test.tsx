@@ -88,6 +88,19 @@ test('completes a taken booking with a report', async () => {
   expect(await getBooking()).toMatchObject({ status: 'completed', report: 'Paid by card' });
 });
 
+test('hands a booking over to a colleague', async () => {
+  const { phone, getBooking } = await openBookings();
+  await phone.pressControl(/^Aliya Nurgali/);
+  await phone.pressControl('Take: Aliya Nurgali');
+  await phone.findControl('Complete');
+
+  await phone.pressControl('More actions');
+  await phone.pressControl('Hand over');
+  await phone.pressControl(/Marat Ospanov/);
+
+  await waitFor(async () => expect(await getBooking()).toMatchObject({ assigneeName: 'Marat Ospanov' }));
+});
+
 test('cancels a booking with a reason', async () => {
   const { phone, getBooking } = await openBookings();
   await phone.pressControl(/^Aliya Nurgali/);
@@ -129,6 +142,26 @@ test('accepts a loosely typed code when the camera is denied', async () => {
   await submitPassCode(phone, ' b7k2 - 94qx');
 
   expect(await phone.screen.findByText('Arrival recorded')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Booking cancelled', { status: 'cancelled' }],
+  ['Already used', { status: 'completed' }],
+])('warns "%s" for a pass of a booking with %j', async (expectedTitle, overrides) => {
+  const { phone } = await openBookings(overrides);
+
+  await submitPassCode(phone, 'B7K294QX');
+
+  expect(await phone.screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test("shows a pass's verdict before its booking has loaded", async () => {
+  const { phone } = await openBookings({ startAt: Date.now() + DAY_MS });
+  phone.proxies.firestore.setMode('blackhole');
+
+  await submitPassCode(phone, 'B7K294QX');
+
+  expect(await phone.screen.findByText('Wrong day')).toBeOnTheScreen();
 });
 
 test('admits a client after a warning about the wrong day', async () => {

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@kezek/domain';
+import { waitFor } from '@testing-library/react-native';
 import { addRequest } from '../../dev/fixtures/addRequest';
 import { createFrontDeskFixture } from '../support/frontDeskFixture';
 import { launchApp } from '../support/TestPhone';
@@ -82,6 +83,45 @@ test('finishes a taken request with a resolution', async () => {
   expect(await getRequest()).toMatchObject({ status: 'done', resolution: 'Two towels delivered' });
 });
 
+test('hands a request over to a colleague', async () => {
+  const { phone, getRequest } = await openRequest();
+  await phone.pressControl(/^Take/);
+
+  await phone.pressControl('Hand over');
+  await phone.pressControl(/Marat Ospanov/);
+
+  await waitFor(async () => expect(await getRequest()).toMatchObject({ assigneeName: 'Marat Ospanov' }));
+});
+
+test("lists only the employee's own request under Mine", async () => {
+  const { business, employee, colleague } = await createFrontDeskFixture();
+  await employee.executeCommand('takeRequest', await addRequest(business, { description: 'An iron' }));
+  await colleague.executeCommand('takeRequest', await addRequest(business));
+  const phone = await openRequests(employee);
+
+  await phone.pressControl(/^Mine/);
+
+  expect(await phone.screen.findByText('An iron')).toBeOnTheScreen();
+  expect(phone.screen.queryByText('Extra towels')).not.toBeOnTheScreen();
+});
+
+test('finds a finished request beyond the first page', async () => {
+  const { business, employee } = await createFrontDeskFixture();
+  const { requestId } = await addRequest(business);
+  const request = { ...(await business.getDocument('requests', requestId)), status: 'done', doneAt: Date.now() };
+  await business.setDocuments('requests', [
+    { ...request, description: 'No hot water', doneAt: Date.now() - HOUR_MS },
+    ...Array.from({ length: 50 }, (_, index) => ({ ...request, id: `later-${index}` })),
+  ]);
+  const phone = await openRequests(employee);
+  await phone.pressControl('Finished');
+  await phone.fillField('Search', 'water');
+
+  await phone.pressControl('Search older requests');
+
+  expect(await phone.screen.findByText('No hot water')).toBeOnTheScreen();
+});
+
 test('finds a finished request by its resolution', async () => {
   const { business, employee } = await createFrontDeskFixture();
   for (const [description, resolution] of [
@@ -112,7 +152,6 @@ test('creates a request with only the fields of the type chosen last', async () 
   await phone.pressControl('Transfer');
   await phone.pressControl('Airport');
   await phone.pressControl('Choose: Date');
-  await phone.pressControl(/^Date: /);
   await phone.fillField('YYYY-MM-DD', '2027-03-01');
   await phone.fillField('Passengers (optional)', ' 2 ');
   await phone.pressControl('Create request');
@@ -120,6 +159,37 @@ test('creates a request with only the fields of the type chosen last', async () 
   await phone.findControl('Take: Transfer');
   const [request] = await business.listDocuments('requests');
   expect(request.details.map(({ value }) => value)).toEqual(['Airport', '2027-03-01', 2]);
+});
+
+test("does not carry an answer over to another type's field with the same key", async () => {
+  const { business, employee } = await createFrontDeskFixture();
+  const field = { key: 'date', label: 'Broken since', kind: 'text', isRequired: false, options: [] };
+  await business.collections.requestTypes.doc('repair').update({ fields: [field] });
+  const phone = await openRequests(employee);
+  await phone.pressControl('New request');
+  await phone.pressControl('Repair');
+  await phone.fillField('Broken since (optional)', 'Last night');
+
+  await phone.pressControl('Transfer');
+
+  expect(await phone.findControl('Choose: Date')).toBeOnTheScreen();
+});
+
+test("reads a chosen due time in the business's time zone", async () => {
+  const { business, employee } = await createFrontDeskFixture();
+  const phone = await openRequests(employee);
+  await phone.pressControl('New request');
+  await phone.fillField('What is needed', 'A wake-up call');
+
+  await phone.pressControl('Set a due time');
+  await phone.pressControl(/^Due date: /);
+  await phone.fillField('YYYY-MM-DD', '2031-03-01');
+  await phone.pressControl(/^Due time: /);
+  await phone.fillField('HH:mm', '07:30');
+  await phone.pressControl('Create request');
+
+  await phone.findControl('Take: Housekeeping');
+  expect(await business.listDocuments('requests')).toMatchObject([{ dueAt: Date.parse('2031-03-01T07:30+05:00') }]);
 });
 
 test("marks a type's required fields that are left blank", async () => {

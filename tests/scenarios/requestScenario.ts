@@ -12,7 +12,7 @@ const NEW_REQUEST = {
 };
 
 export const requestScenario: Scenario = {
-  async runEveryOperation({ staff }, driver) {
+  async runEveryOperation({ staff, nowMs }, driver) {
     await driver.requestAsPlatform({ method: 'get', path: '/request-types' });
     await driver.executeCommand(staff.waiter, 'createRequest', NEW_REQUEST);
     const { requestId } = await driver.requestAsPlatform({ method: 'post', path: '/requests', input: NEW_REQUEST });
@@ -23,6 +23,7 @@ export const requestScenario: Scenario = {
     await driver.requestAsPlatform({ method: 'post', path, params: thread, input: { text: 'Is the car booked?' } });
     await driver.executeCommand(staff.waiter, 'markThreadRead', { ...thread, sequenceNumber: 1 });
     await driver.executeCommand(staff.waiter, 'sendMessage', { ...thread, localId: 'reply', text: 'Yes' });
+    await driver.requestAsPlatform({ method: 'get', path: '/conversations', input: { since: String(nowMs) } });
     await driver.requestAsPlatform({ method: 'get', path, params: thread, input: { after: '1' } });
 
     await driver.executeCommand(staff.waiter, 'handOverRequest', { requestId, colleagueId: staff.secondWaiter.id });

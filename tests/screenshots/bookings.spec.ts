@@ -31,6 +31,9 @@ test('booking schedule and details', async ({ phone }) => {
   await phone.pressControl(t('common.close'));
   await phone.pressControl(t('common.back'));
 
+  await phone.pressControl(t('bookings.chooseDate'));
+  await phone.captureScreen('bookings-date');
+  await phone.pressControl(t('common.done'));
   await phone.pressControl(t('bookings.newBooking'));
   await phone.captureScreen('bookings-form');
 });
@@ -79,6 +82,8 @@ test('client chats', async ({ phone, page }) => {
   await phone.captureScreen('conversations-failed');
   await phone.disconnect();
   await phone.captureScreen('conversations-offline');
+  await phone.pressControl(t('common.back'));
+  await phone.captureScreen('bookings-clients-not-sent');
 });
 
 test('bookings of a new business', async ({ phone }) => {

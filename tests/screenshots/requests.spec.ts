@@ -21,6 +21,9 @@ test('request lists and details', async ({ phone }) => {
   await phone.pressControl('Room 302');
   await phone.waitForText('We are at dinner');
   await phone.captureScreen('requests-detail-taken');
+  await phone.pressControl(t('common.handover.action'));
+  await phone.captureScreen('requests-handover');
+  await phone.pressControl(t('common.close'));
   await phone.pressControl(t('requests.finish'));
   await phone.pressControl(t('requests.resolutions.completed'));
   await phone.captureScreen('requests-finish');

@@ -10,6 +10,13 @@ export const THREAD_PERMISSIONS: Record<ThreadType, Permission> = {
   client: 'bookings.handle',
 };
 
+export const MESSAGE_NOTIFICATION_TYPES = {
+  request: 'requests.messageReceived',
+  booking: 'bookings.messageReceived',
+  visit: 'passes.messageReceived',
+  client: 'bookings.clientMessageReceived',
+} as const satisfies Record<ThreadType, string>;
+
 const MAX_PREVIEW_LENGTH = 120;
 
 export interface ThreadReference {
@@ -53,6 +60,8 @@ export interface MessageNotificationParams {
   title: string;
   /** Empty if the message is only photos. */
   preview: string;
+  /** Absent for a client's message. */
+  colleagueName?: string;
 }
 
 export function getThreadKey({ threadType, threadId }: ThreadReference): string {

@@ -1,3 +1,4 @@
+export * from './createRequestSearch';
 export * from './requestCommands';
 export * from './requestFieldValues';
 export * from './requestType';

@@ -1,3 +1,4 @@
+import { createRequestSearch } from './createRequestSearch';
 import { createRequestValuesSchema } from './requestFieldValues';
 import { requestTypeSchema } from './requestType';
 import { getRequestUrgency, sortRequestsByUrgency } from './serviceRequest';
@@ -65,4 +66,13 @@ test('sortRequestsByUrgency orders by due time, then by age', () => {
   ];
 
   expect(sortRequestsByUrgency(requests).map(({ id }) => id)).toEqual(['dueFirst', 'dueLater', 'old', 'recent']);
+});
+
+test.each(['87015550163', '8 (701) 555-01-63', '0163'])('createRequestSearch finds a contact by "%s"', (query) => {
+  const requests = [
+    { id: 'irina', contactPhone: '+77015550163', details: [] },
+    { id: 'chen', contactPhone: '+77015550188', details: [] },
+  ];
+
+  expect(createRequestSearch(requests, 'KZ')(query)).toMatchObject([{ id: 'irina' }]);
 });

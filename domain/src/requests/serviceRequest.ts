@@ -51,13 +51,6 @@ export function formatRequestTitle({ location, typeName }: RequestSummary): stri
   return location ? `${location} · ${typeName}` : typeName;
 }
 
-export function getRequestSearchText(request: ServiceRequest): string {
-  const { description, resolution, assigneeName, contactName, contactPhone, contactEmail, details } = request;
-  const values = details.map(({ value }) => value).filter((value) => typeof value !== 'boolean');
-  const contact = [contactName, contactPhone, contactEmail];
-  return [formatRequestTitle(request), description, resolution, assigneeName, ...contact, ...values].join(' ');
-}
-
 export function getRequestUrgency(dueAt: number | null, nowMs: number): 'overdue' | 'due_soon' | 'normal' {
   if (dueAt === null || dueAt - nowMs > DUE_SOON_MS) return 'normal';
   return dueAt < nowMs ? 'overdue' : 'due_soon';

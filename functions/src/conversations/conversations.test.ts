@@ -1,4 +1,4 @@
-import { countUnreadMessages } from '@kezek/domain';
+import { countUnreadMessages, HOUR_MS } from '@kezek/domain';
 import { addBooking } from '../../../dev/fixtures/addBooking';
 import { addRequest } from '../../../dev/fixtures/addRequest';
 import { addSamplePhoto } from '../../../dev/fixtures/photos/addSamplePhoto';
@@ -65,6 +65,48 @@ describe('message routes', () => {
     await employee.executeCommand('sendMessage', { ...CHAT, localId: 'reply', photoIds: [photoId] });
 
     expect((await platform.get(`/photos/${photoId}`)).status).toBe(200);
+  });
+});
+
+describe('the conversation list', () => {
+  test('lists a conversation again after an employee replies', async () => {
+    const { business, employee, addClientMessage } = await createFrontDeskFixture();
+    const platform = await createPlatformClient(business);
+    for (const threadId of ['asel', 'pavel']) {
+      await addClientMessage({ ...CHAT, threadId, clientName: threadId, text: 'Hello' }, Date.now() - HOUR_MS);
+    }
+    const { nextSince } = (await platform.get('/conversations')).body;
+
+    await employee.executeCommand('sendMessage', { ...CHAT, localId: 'reply', text: 'Until midnight' });
+
+    const { body } = await platform.get(`/conversations?since=${nextSince}`);
+    expect(body.conversations).toEqual([{ threadType: 'client', threadId: 'asel', messageCount: 2 }]);
+  });
+
+  test('continues after a full page', async () => {
+    const { business, platform } = await createChatFixture();
+    await business.setDocuments(
+      'threads',
+      Array.from({ length: 100 }, (_, index) => ({
+        id: `earlier-${index}`,
+        threadType: 'client',
+        lastMessageAt: index,
+      })),
+    );
+    const firstPage = (await platform.get('/conversations')).body;
+
+    const { body } = await platform.get(`/conversations?since=${firstPage.nextSince}`);
+
+    expect(firstPage.hasMore).toBe(true);
+    expect(body).toMatchObject({ conversations: [{ threadId: 'asel' }], hasMore: false });
+  });
+
+  test('omits the conversations of a disabled module', async () => {
+    const { business, platform } = await createChatFixture();
+
+    await business.update({ enabledModules: ['requests'] });
+
+    expect((await platform.get('/conversations')).body.conversations).toEqual([]);
   });
 });
 

@@ -1,13 +1,6 @@
-import { formatRequestTitle, type Thread, type ThreadReference, type ThreadType } from '@kezek/domain';
+import { formatRequestTitle, type Thread, type ThreadReference } from '@kezek/domain';
 import { getRequiredDocument } from '../database/documents';
 import type { BusinessContext } from '../pipeline/context';
-
-export const MESSAGE_NOTIFICATION_TYPES = {
-  request: 'requests.messageReceived',
-  booking: 'bookings.messageReceived',
-  visit: 'passes.messageReceived',
-  client: 'bookings.clientMessageReceived',
-} as const satisfies Record<ThreadType, string>;
 
 interface ThreadSubject extends Pick<Thread, 'clientName' | 'clientPhone'> {
   title: string;

@@ -1,6 +1,7 @@
 import type { conversationCommands, ModuleName } from '@kezek/domain';
 import { definePlatformRoute, type PlatformRoute } from '../http/routes';
 import type { CommandHandlers } from '../pipeline/context';
+import { conversationQuerySchema, listConversations } from './listConversations';
 import { listMessages, messageQuerySchema } from './listMessages';
 import { markThreadRead } from './markThreadRead';
 import { clientMessageSchema, receiveClientMessage } from './receiveClientMessage';
@@ -25,5 +26,12 @@ export const conversationRoutes: PlatformRoute[] = [
     modules: CONVERSATION_MODULES,
     input: messageQuerySchema,
     handle: listMessages,
+  }),
+  definePlatformRoute({
+    method: 'get',
+    path: '/conversations',
+    modules: CONVERSATION_MODULES,
+    input: conversationQuerySchema,
+    handle: listConversations,
   }),
 ];

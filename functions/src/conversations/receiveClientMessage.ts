@@ -3,6 +3,7 @@ import {
   createOptionalTextSchema,
   createTextPreview,
   MAX_NAME_LENGTH,
+  MESSAGE_NOTIFICATION_TYPES,
   newMessageSchema,
   phoneInputSchema,
   THREAD_PERMISSIONS,
@@ -14,7 +15,7 @@ import { getOptionalDocument } from '../database/documents';
 import { loadUploadedPhotos } from '../photos/attachPhotos';
 import type { BusinessContext } from '../pipeline/context';
 import { assertThreadTypeEnabled } from './assertThreadTypeEnabled';
-import { getThreadSubject, MESSAGE_NOTIFICATION_TYPES } from './getThreadSubject';
+import { getThreadSubject } from './getThreadSubject';
 import { appendMessage, getThreadRef } from './threads';
 
 export const clientMessageSchema = newMessageSchema.safeExtend({

@@ -1,6 +1,7 @@
 import {
   CommandError,
   createTextPreview,
+  MESSAGE_NOTIFICATION_TYPES,
   THREAD_PERMISSIONS,
   type CommandResult,
   type ParsedInput,
@@ -10,7 +11,7 @@ import { getOptionalDocument } from '../database/documents';
 import { loadUploadedPhotos } from '../photos/attachPhotos';
 import { assertPermission } from '../pipeline/authorization';
 import type { CommandContext } from '../pipeline/context';
-import { getThreadSubject, MESSAGE_NOTIFICATION_TYPES } from './getThreadSubject';
+import { getThreadSubject } from './getThreadSubject';
 import { appendMessage, getThreadRef } from './threads';
 
 export async function sendMessage(
@@ -32,7 +33,7 @@ export async function sendMessage(
     notifyEmployee(context, subject.assigneeId, {
       type: MESSAGE_NOTIFICATION_TYPES[input.threadType],
       refId: input.threadId,
-      params: { title: subject.title, preview: createTextPreview(input.text) },
+      params: { title: subject.title, preview: createTextPreview(input.text), colleagueName: employee.name },
     });
   }
   return appendMessage(context, thread, client, { ...input, photos, authorId: employee.id, authorName: employee.name });

@@ -6,14 +6,17 @@ import { Card } from '../../components/Card';
 import { MessageIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { useSession } from '../../data/session/sessionContexts';
-import { formatLastMessage } from './messageText';
+import { formatLastMessage, formatThreadLabel } from './messageText';
+import { NotSentChip } from './NotSentChip';
 import { useThread } from './threadQueries';
+import { useHasFailedMessage } from './useUnsentMessages';
 
 /** A record's last message and unread count, on its detail screen. */
 export function ConversationCard({ onPress, ...reference }: ThreadReference & { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { employee } = useSession();
   const thread = useThread(reference).data;
+  const hasFailedMessage = useHasFailedMessage(reference);
   const title = t('conversations.title');
   const unreadCount = thread ? countUnreadMessages(thread, employee.id) : 0;
   const emptyText = thread === null ? t('conversations.emptyTitle') : undefined;
@@ -22,7 +25,7 @@ export function ConversationCard({ onPress, ...reference }: ThreadReference & { 
   return (
     <Card
       variant="row"
-      accessibilityLabel={unreadCount > 0 ? `${title}, ${t('common.unreadCount', { count: unreadCount })}` : title}
+      accessibilityLabel={formatThreadLabel(t, title, { unreadCount, hasFailedMessage })}
       onPress={onPress}
     >
       <ListRow
@@ -33,6 +36,7 @@ export function ConversationCard({ onPress, ...reference }: ThreadReference & { 
         hasChevron={unreadCount === 0}
         trailing={<Badge count={unreadCount} />}
       />
+      {hasFailedMessage && <NotSentChip />}
     </Card>
   );
 }

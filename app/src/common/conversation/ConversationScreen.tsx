@@ -1,4 +1,4 @@
-import { getThreadKey, type Message, type ThreadReference } from '@kezek/domain';
+import { getThreadKey, MESSAGE_NOTIFICATION_TYPES, type Message, type ThreadReference } from '@kezek/domain';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
@@ -31,7 +31,9 @@ export function ConversationScreen({ title, subtitle, ...reference }: Conversati
   const outbox = useOutbox(reference, messages.data);
   const clientPhone = thread?.clientPhone;
   useMarkThreadRead(thread);
-  useMarkReadWhileFocused((notification) => notification.refId === reference.threadId);
+  useMarkReadWhileFocused(
+    ({ type, refId }) => type === MESSAGE_NOTIFICATION_TYPES[reference.threadType] && refId === reference.threadId,
+  );
 
   function handleSend(content: MessageContent): void {
     outbox.sendMessage(content);

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { RefreshIcon, TrashIcon, WarningIcon } from '../../components/icons';
+import { RefreshIcon, TrashIcon } from '../../components/icons';
 import { layoutStyles } from '../../components/layoutStyles';
-import { StatusChip } from '../../components/StatusChip';
 import { useIsOnline } from '../../data/connectivity/ConnectivityProvider';
 import { useFormatters } from '../../data/useFormatters';
 import { MessageBubble } from './MessageBubble';
-import type { OutboxEntry } from './useOutbox';
+import { NotSentChip } from './NotSentChip';
+import type { OutboxEntry } from './useUnsentMessages';
 
 interface OutboxBubbleProps {
   entry: OutboxEntry;
@@ -27,7 +27,7 @@ export function OutboxBubble({ entry, onRetry, onRemove }: OutboxBubbleProps): R
       <MessageBubble sender="self" text={entry.text} photoIds={entry.photoIds} caption={caption} />
       {entry.status === 'failed' && (
         <View style={[layoutStyles.row, styles.failure]}>
-          <StatusChip label={t('conversations.notSent')} tone="danger" icon={WarningIcon} />
+          <NotSentChip />
           <IconButton icon={TrashIcon} label={t('common.remove')} onPress={onRemove} />
           <IconButton icon={RefreshIcon} label={t('common.retry')} isDisabled={!isOnline} onPress={onRetry} />
         </View>

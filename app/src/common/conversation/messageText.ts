@@ -11,10 +11,21 @@ export function formatLastMessage(t: TFunction, { threadType, lastMessage }: Thr
   return `${authorId === employeeId ? t('conversations.you') : firstName}: ${preview}`;
 }
 
+/** `Asel, 2 unread, Not sent`, for screen readers. */
+export function formatThreadLabel(
+  t: TFunction,
+  title: string,
+  { unreadCount, hasFailedMessage }: { unreadCount: number; hasFailedMessage: boolean },
+): string {
+  const unreadText = unreadCount > 0 && t('common.unreadCount', { count: unreadCount });
+  return [title, unreadText, hasFailedMessage && t('conversations.notSent')].filter(Boolean).join(', ');
+}
+
 /** The `formatText` of every `…messageReceived` notification presenter. */
 export function formatMessageNotification(
-  { title, preview }: MessageNotificationParams,
+  { title, preview, colleagueName }: MessageNotificationParams,
   t: TFunction,
 ): { title: string; body: string } {
-  return { title, body: preview || t('conversations.photo') };
+  const text = preview || t('conversations.photo');
+  return { title, body: colleagueName ? `${colleagueName}: ${text}` : text };
 }

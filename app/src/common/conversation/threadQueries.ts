@@ -1,8 +1,7 @@
-import { countUnreadMessages, type Message, type Thread, type ThreadReference, type ThreadType } from '@kezek/domain';
+import type { Message, Thread, ThreadReference, ThreadType } from '@kezek/domain';
 import { combineQueries } from '../../data/queries/combineQueries';
 import { useLiveQuery, type LiveQuery } from '../../data/queries/useLiveQuery';
 import { usePagedLiveQuery, type PagedLiveQuery } from '../../data/queries/usePagedLiveQuery';
-import { useSession } from '../../data/session/sessionContexts';
 
 const MESSAGE_PAGE_SIZE = 30;
 const THREAD_PAGE_SIZE = 30;
@@ -26,13 +25,6 @@ export function useRecentThreads(threadType: ThreadType): PagedLiveQuery<Thread>
     { collection: 'threads', where: [['threadType', '==', threadType]], orderBy: ['lastMessageAt', 'desc'] },
     THREAD_PAGE_SIZE,
   );
-}
-
-/** The employee's unread counts by `threadId`, for a list's rows. Covers one page of the recently active threads. */
-export function useUnreadCounts(threadType: ThreadType): Map<string, number> {
-  const { employee } = useSession();
-  const threads = useRecentThreads(threadType).data ?? [];
-  return new Map(threads.map((thread) => [thread.threadId, countUnreadMessages(thread, employee.id)]));
 }
 
 /** Newest first. */

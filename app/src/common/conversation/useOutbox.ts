@@ -1,20 +1,18 @@
 import { getThreadKey, isOutcomeUnknown, type Message, type ThreadReference } from '@kezek/domain';
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCommandError } from '../../data/commands/toCommandError';
 import { useConnectivityMonitor } from '../../data/connectivity/ConnectivityProvider';
-import { useDrafts, useUpdateDraft } from '../../data/drafts/useDraft';
+import { useUpdateDraft } from '../../data/drafts/useDraft';
 import { useAccount } from '../../data/session/sessionContexts';
 import { formatError } from '../../i18n/formatError';
 import { useServices } from '../../services/Services';
 import { showToast } from '../../services/showToast';
 import { usePhotoUploader } from '../photos/usePhotoUploader';
 import { OUTGOING_MESSAGE, type MessageContent, type OutgoingMessage } from './messageDrafts';
-
-export interface OutboxEntry extends OutgoingMessage {
-  status: 'sending' | 'sent' | 'failed';
-}
+import { SEND_MESSAGE_MUTATION_KEY, useUnsentMessages, type OutboxEntry } from './useUnsentMessages';
 
 export interface Outbox {
   /** The employee's messages that the listener has not delivered, oldest first. */
@@ -29,14 +27,15 @@ export function useOutbox(reference: ThreadReference, messages: Message[] = []):
   const { t } = useTranslation();
   const { device } = useServices();
   const { commands } = useAccount();
+  const navigation = useNavigation();
   const monitor = useConnectivityMonitor();
   const { uploadPhotos, deleteLocalPhotos } = usePhotoUploader();
-  const storedMessages = useDrafts(OUTGOING_MESSAGE);
+  const unsentEntries = useUnsentMessages(reference);
   const updateStoredMessage = useUpdateDraft(OUTGOING_MESSAGE);
   // The reply can precede the snapshot; without these, a bubble would vanish between the two.
   const [sentEntries, setSentEntries] = useState<(OutboxEntry & { sequenceNumber: number })[]>([]);
   const threadKey = getThreadKey(reference);
-  const mutationKey = ['sendMessage', threadKey];
+  const deliveredIds = new Set(messages.map(({ localId }) => localId));
 
   function removeMessage({ localId, photoIds }: OutgoingMessage): void {
     deleteLocalPhotos(photoIds);
@@ -45,7 +44,7 @@ export function useOutbox(reference: ThreadReference, messages: Message[] = []):
 
   // A mutation outlives the screen, and its scope sends one thread's messages in order.
   const { mutate } = useMutation({
-    mutationKey,
+    mutationKey: [...SEND_MESSAGE_MUTATION_KEY, threadKey],
     scope: { id: threadKey },
     async mutationFn({ at, ...input }: OutgoingMessage) {
       await uploadPhotos(input.photoIds);
@@ -58,21 +57,15 @@ export function useOutbox(reference: ThreadReference, messages: Message[] = []):
     onError: (error) => {
       const commandError = toCommandError(error);
       device.playHaptic('error');
-      // A toast would cover the bubble's Retry button, so it is shown only for a refusal, which needs its reason.
-      if (!isOutcomeUnknown(commandError)) showToast({ kind: 'error', message: formatError(t, commandError) });
+      // A toast would cover the bubble's Retry button, so in the conversation it is shown only for a refusal.
+      if (!navigation.isFocused()) showToast({ kind: 'error', message: t('conversations.sendFailed') });
+      else if (!isOutcomeUnknown(commandError)) showToast({ kind: 'error', message: formatError(t, commandError) });
     },
-  });
-  const sendingIds = useMutationState({
-    filters: { mutationKey, status: 'pending' },
-    select: ({ state }) => (state.variables as OutgoingMessage).localId,
   });
 
   // A message whose reply was lost is confirmed by the listener.
   useEffect(() => {
-    for (const { localId } of messages) {
-      const storedMessage = localId && storedMessages[localId];
-      if (storedMessage) removeMessage(storedMessage);
-    }
+    unsentEntries.filter(({ localId }) => deliveredIds.has(localId)).forEach(removeMessage);
   });
 
   function sendMessage(content: MessageContent): void {
@@ -81,17 +74,14 @@ export function useOutbox(reference: ThreadReference, messages: Message[] = []):
     mutate(message);
   }
 
-  const unsentEntries = Object.values(storedMessages)
-    .filter((message) => !messages.some(({ localId }) => localId === message.localId))
-    .map((message): OutboxEntry => ({
-      ...message,
-      status: sendingIds.includes(message.localId) ? 'sending' : 'failed',
-    }));
   const lastSequenceNumber = messages[0]?.sequenceNumber ?? 0;
-  const entries = [...unsentEntries, ...sentEntries.filter((entry) => entry.sequenceNumber > lastSequenceNumber)];
+  const entries = [
+    ...unsentEntries.filter(({ localId }) => !deliveredIds.has(localId)),
+    ...sentEntries.filter((entry) => getThreadKey(entry) === threadKey && entry.sequenceNumber > lastSequenceNumber),
+  ];
 
   return {
-    entries: entries.filter((entry) => getThreadKey(entry) === threadKey).sort((first, second) => first.at - second.at),
+    entries: entries.sort((first, second) => first.at - second.at),
     sendMessage,
     retryMessage: mutate,
     removeMessage,

@@ -1,10 +1,10 @@
 import { formatAccessCode, type Booking, type BookingPassVerdict, type CommandResult } from '@kezek/domain';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '../../common/CommandButton';
-import { QueryContent } from '../../common/QueryContent';
-import { Screen } from '../../common/Screen';
+import { QueryFallback } from '../../common/QueryFallback';
+import { Screen, ScrollContent } from '../../common/Screen';
 import { useReplaceScreen } from '../../common/useReplaceScreen';
 import { Button } from '../../components/Button';
 import { CloseCircleIcon, LoginIcon, ScanIcon, TickCircleIcon, WarningIcon } from '../../components/icons';
@@ -24,9 +24,9 @@ export function BookingPassScreen({ route }: StaticScreenProps<CommandResult<'re
   const { bookingId, verdict } = route.params;
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const navigation = useNavigation();
   const replaceScreen = useReplaceScreen();
   const query = useBooking(bookingId);
+  const booking = query.data ?? undefined;
 
   function formatExplanation({ arrivedAt, startAt, cancelReason }: Booking): string {
     if (verdict === 'used' && arrivedAt !== null)
@@ -37,7 +37,7 @@ export function BookingPassScreen({ route }: StaticScreenProps<CommandResult<'re
   return (
     <Screen
       title={t('bookings.pass.title')}
-      subtitle={query.data ? formatAccessCode(query.data.passCode) : undefined}
+      subtitle={booking && formatAccessCode(booking.passCode)}
       footer={
         <Button
           label={t('bookings.pass.scanNext')}
@@ -46,34 +46,30 @@ export function BookingPassScreen({ route }: StaticScreenProps<CommandResult<'re
         />
       }
     >
-      <QueryContent query={query}>
-        {(booking) => (
-          <>
-            <VerdictPanel
-              {...VERDICT_STYLES[verdict]}
-              title={t(`bookings.pass.verdicts.${verdict}`)}
-              detail={formatExplanation(booking)}
-            />
-            {verdict === 'wrong_day' && (
-              <CommandButton
-                command="recordBookingArrival"
-                input={{ bookingId }}
-                label={t('bookings.pass.admit')}
-                variant="surface"
-                icon={LoginIcon}
-                onSuccess={() => navigation.navigate('BookingPass', { bookingId, verdict: 'accepted' })}
-              />
-            )}
-            <BookingDetails booking={booking} />
-            <Button
-              label={t('bookings.pass.openBooking')}
-              variant="surface"
-              size="compact"
-              onPress={() => replaceScreen('Booking', { bookingId })}
-            />
-          </>
+      <ScrollContent>
+        <VerdictPanel
+          {...VERDICT_STYLES[verdict]}
+          title={t(`bookings.pass.verdicts.${verdict}`)}
+          detail={booking && formatExplanation(booking)}
+        />
+        {verdict === 'wrong_day' && (
+          <CommandButton
+            command="recordBookingArrival"
+            input={{ bookingId }}
+            label={t('bookings.pass.admit')}
+            variant="surface"
+            icon={LoginIcon}
+            onSuccess={() => replaceScreen('BookingPass', { bookingId, verdict: 'accepted' })}
+          />
         )}
-      </QueryContent>
+        {booking ? <BookingDetails booking={booking} /> : <QueryFallback query={query} skeletonShape="cards" />}
+        <Button
+          label={t('bookings.pass.openBooking')}
+          variant="surface"
+          size="compact"
+          onPress={() => replaceScreen('Booking', { bookingId })}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

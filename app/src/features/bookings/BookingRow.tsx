@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { UnreadChip } from '../../common/conversation/UnreadChip';
+import { ConversationChips } from '../../common/conversation/ConversationChips';
 import { Card } from '../../components/Card';
 import { ProfileIcon } from '../../components/icons';
 import { layoutStyles } from '../../components/layoutStyles';
@@ -15,12 +15,7 @@ import { useFormatters } from '../../data/useFormatters';
 import { createStylesHook } from '../../theme/theme';
 import { BookingStageChip } from './BookingStageChip';
 
-interface BookingRowProps {
-  booking: Booking;
-  unreadCount?: number;
-}
-
-export const BookingRow = memo(function BookingRow({ booking, unreadCount = 0 }: BookingRowProps): ReactNode {
+export const BookingRow = memo(function BookingRow({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { employee } = useSession();
@@ -52,7 +47,7 @@ export const BookingRow = memo(function BookingRow({ booking, unreadCount = 0 }:
         <View style={layoutStyles.wrappingRow}>
           <BookingStageChip booking={booking} />
           {isOpen && assigneeLabel !== undefined && <StatusChip label={assigneeLabel} icon={ProfileIcon} />}
-          <UnreadChip count={unreadCount} />
+          <ConversationChips threadType="booking" threadId={booking.id} />
         </View>
       </Card>
     </View>

@@ -1,7 +1,6 @@
 import { getBusinessDate, isBookingOpen } from '@kezek/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadCounts } from '../../common/conversation/threadQueries';
 import { QueryList } from '../../common/QueryList';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,7 +20,6 @@ export function BookingTimeline({ date }: { date: string }): ReactNode {
   const { business } = useSession();
   const nowMs = useNow();
   const query = useDayBookings(date);
-  const unreadCounts = useUnreadCounts('booking');
   const [isExpanded, setIsExpanded] = useState(false);
 
   const todayBookings = (getBusinessDate(nowMs, business) === date && query.data) || [];
@@ -45,7 +43,7 @@ export function BookingTimeline({ date }: { date: string }): ReactNode {
       renderItem={(booking) => (
         <>
           {booking === nextBooking && <CurrentTimeMarker />}
-          <BookingRow booking={booking} unreadCount={unreadCounts.get(booking.id)} />
+          <BookingRow booking={booking} />
         </>
       )}
       footer={todayBookings.length > 0 && !nextBooking ? <CurrentTimeMarker /> : undefined}

@@ -1,12 +1,14 @@
+import { countUnreadMessages } from '@kezek/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadCounts } from '../../common/conversation/threadQueries';
+import { useRecentThreads } from '../../common/conversation/threadQueries';
 import { Screen } from '../../common/Screen';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { AddIcon, ScanIcon } from '../../components/icons';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useSession } from '../../data/session/sessionContexts';
 import { useFormatters } from '../../data/useFormatters';
 import { useBusinessDate } from '../../data/useNow';
 import { useMarkReadWhileFocused } from '../../data/useUnreadNotifications';
@@ -19,16 +21,20 @@ type BookingsTab = 'schedule' | 'clients';
 export function BookingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { employee } = useSession();
   const navigation = useNavigation();
   const today = useBusinessDate();
-  const unreadChatCount = [...useUnreadCounts('client').values()].filter((count) => count > 0).length;
+  const recentChats = useRecentThreads('client').data ?? [];
+  const unreadChatCount = recentChats.filter((thread) => countUnreadMessages(thread, employee.id) > 0).length;
   const [tab, setTab] = useState<BookingsTab>('schedule');
   const [chosenDate, setChosenDate] = useState<string>();
   const date = chosenDate ?? today;
   const isSchedule = tab === 'schedule';
-  useMarkReadWhileFocused(({ module, type }) =>
-    type === 'bookings.clientMessageReceived' ? !isSchedule : isSchedule && module === 'bookings',
-  );
+  useMarkReadWhileFocused(({ module, type }) => {
+    if (type === 'bookings.clientMessageReceived') return !isSchedule;
+    // A message can be about another day's booking, so it stays unread until that booking is opened.
+    return isSchedule && module === 'bookings' && type !== 'bookings.messageReceived';
+  });
 
   return (
     <Screen

@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatLastMessage } from '../../common/conversation/messageText';
+import { formatLastMessage, formatThreadLabel } from '../../common/conversation/messageText';
+import { NotSentChip } from '../../common/conversation/NotSentChip';
+import { useHasFailedMessage } from '../../common/conversation/useUnsentMessages';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -23,6 +25,7 @@ export const ClientChatRow = memo(function ClientChatRow({ thread, today }: Clie
   const { formatDate, formatTime } = useFormatters();
   const { business, employee } = useSession();
   const navigation = useNavigation();
+  const hasFailedMessage = useHasFailedMessage(thread);
   const name = thread.clientName ?? t('conversations.client');
   const lastMessage = formatLastMessage(t, thread, employee.id);
   const unreadCount = countUnreadMessages(thread, employee.id);
@@ -31,9 +34,7 @@ export const ClientChatRow = memo(function ClientChatRow({ thread, today }: Clie
   return (
     <Card
       variant="row"
-      accessibilityLabel={[name, unreadCount > 0 && t('common.unreadCount', { count: unreadCount }), lastMessage]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={`${formatThreadLabel(t, name, { unreadCount, hasFailedMessage })}, ${lastMessage}`}
       onPress={() => navigation.navigate('ClientChat', { clientId: thread.threadId })}
     >
       <ListRow
@@ -50,6 +51,7 @@ export const ClientChatRow = memo(function ClientChatRow({ thread, today }: Clie
           </View>
         }
       />
+      {hasFailedMessage && <NotSentChip />}
     </Card>
   );
 });

@@ -1,10 +1,11 @@
-import { createSearchIndex, getRequestSearchText } from '@kezek/domain';
+import { createRequestSearch } from '@kezek/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadMoreButton } from '../../common/LoadMoreButton';
 import { QueryList } from '../../common/QueryList';
 import { NoSearchResults } from '../../components/EmptyState';
 import { combineQueries } from '../../data/queries/combineQueries';
+import { useSession } from '../../data/session/sessionContexts';
 import { EmptyRequestList } from './EmptyRequestList';
 import { RequestCard } from './RequestCard';
 import { useFinishedRequests } from './requestQueries';
@@ -17,8 +18,9 @@ interface FinishedRequestListProps {
 /** Searches the pages loaded so far, and offers to load the next. */
 export function FinishedRequestList({ typeId, searchText }: FinishedRequestListProps): ReactNode {
   const { t } = useTranslation();
+  const { country } = useSession().business;
   const requests = useFinishedRequests(typeId);
-  const searchRequests = useMemo(() => createSearchIndex(requests.data ?? [], getRequestSearchText), [requests.data]);
+  const searchRequests = useMemo(() => createRequestSearch(requests.data ?? [], country), [requests.data, country]);
   const isSearching = searchText.trim() !== '';
 
   const searchOlderButton = isSearching ? (

@@ -37,7 +37,8 @@ export function NewRequestScreen(): ReactNode {
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const type = types.data?.find(({ id }) => id === typeId) ?? types.data?.[0];
 
-  const { control, handleSubmit, formState } = useSchemaForm(createRequestFormSchema(type?.fields ?? [], business), {
+  const schema = createRequestFormSchema(type?.fields ?? [], business);
+  const { control, handleSubmit, unregister, formState } = useSchemaForm(schema, {
     description: '',
     location: '',
     fields: {},
@@ -49,6 +50,12 @@ export function NewRequestScreen(): ReactNode {
     dueTime: getTimeOfDay(suggestedDueAt, business.timezone),
   });
   const formatOptionalLabel = (label: string): string => t('requests.optionalField', { label });
+
+  // Types can share field keys, and a new input would start with the previous type's answer.
+  function handleTypeChange(nextTypeId: string): void {
+    if (nextTypeId !== type?.id) unregister('fields');
+    setTypeId(nextTypeId);
+  }
 
   // A choice or a date cannot take focus, so its error may be out of view.
   function handleInvalidSubmit(): void {
@@ -83,7 +90,7 @@ export function NewRequestScreen(): ReactNode {
                     variant="field"
                     options={requestTypes.map(({ id, name }) => ({ value: id, label: name }))}
                     value={type.id}
-                    onChange={setTypeId}
+                    onChange={handleTypeChange}
                   />
                 </Field>
                 <FormTextField control={control} name="description" label={t('requests.description')} multiline />

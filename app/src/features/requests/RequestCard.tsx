@@ -2,7 +2,7 @@ import { formatRequestTitle, type ServiceRequest } from '@kezek/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { UnreadChip } from '../../common/conversation/UnreadChip';
+import { ConversationChips } from '../../common/conversation/ConversationChips';
 import { Card } from '../../components/Card';
 import { GalleryIcon, ProfileIcon } from '../../components/icons';
 import { layoutStyles } from '../../components/layoutStyles';
@@ -15,15 +15,10 @@ import { TakeRequestButton } from './TakeRequestButton';
 
 interface RequestCardProps {
   request: ServiceRequest;
-  unreadCount?: number;
   isAssigneeShown?: boolean;
 }
 
-export const RequestCard = memo(function RequestCard({
-  request,
-  unreadCount = 0,
-  isAssigneeShown = true,
-}: RequestCardProps): ReactNode {
+export const RequestCard = memo(function RequestCard({ request, isAssigneeShown = true }: RequestCardProps): ReactNode {
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const { assigneeName, photoIds } = request;
@@ -45,7 +40,7 @@ export const RequestCard = memo(function RequestCard({
           <DueChip request={request} />
           {isAssigneeShown && assigneeName !== null && <StatusChip label={assigneeName} icon={ProfileIcon} />}
           {photoIds.length > 0 && <StatusChip label={String(photoIds.length)} icon={GalleryIcon} />}
-          <UnreadChip count={unreadCount} />
+          <ConversationChips threadType="request" threadId={request.id} />
         </View>
         {request.status === 'new' && <TakeRequestButton request={request} size="compact" />}
       </View>

@@ -2,6 +2,7 @@ import { getCalendarDate, getTimeOfDay, type RequestField } from '@kezek/domain'
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { DateTimeField } from '../../components/DateTimeField';
@@ -38,6 +39,11 @@ export function RequestFieldInput({ control, field }: RequestFieldInputProps): R
     error: fieldState.error?.message,
   };
 
+  function handleChoosePress(): void {
+    Keyboard.dismiss();
+    onChange(field.kind === 'date' ? getCalendarDate(nowMs, timezone) : getTimeOfDay(nowMs, timezone));
+  }
+
   switch (field.kind) {
     case 'boolean':
     case 'choice': {
@@ -56,7 +62,6 @@ export function RequestFieldInput({ control, field }: RequestFieldInputProps): R
     }
     case 'date':
     case 'time': {
-      const getInitialValue = field.kind === 'date' ? getCalendarDate : getTimeOfDay;
       if (text === '') {
         return (
           <Field {...fieldProps}>
@@ -65,14 +70,14 @@ export function RequestFieldInput({ control, field }: RequestFieldInputProps): R
               accessibilityLabel={`${t('common.dates.choose')}: ${field.label}`}
               variant="secondary"
               size="compact"
-              onPress={() => onChange(getInitialValue(nowMs, timezone))}
+              onPress={handleChoosePress}
             />
           </Field>
         );
       }
       return (
         <>
-          <DateTimeField {...fieldProps} mode={field.kind} value={text} onChange={onChange} />
+          <DateTimeField {...fieldProps} mode={field.kind} value={text} onChange={onChange} isInitiallyOpen />
           {!field.isRequired && (
             <Button label={t('common.remove')} variant="secondary" size="compact" onPress={() => onChange(null)} />
           )}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadCounts } from '../../common/conversation/threadQueries';
 import { QueryList } from '../../common/QueryList';
 import { Screen } from '../../common/Screen';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -27,13 +26,13 @@ export function RequestsScreen(): ReactNode {
   const caption = useRequestCaption();
   const openRequests = useOpenRequests();
   const types = useRequestTypes().data ?? [];
-  const unreadCounts = useUnreadCounts('request');
   const [{ tab, typeId }, setFilter] = useState<{ tab: (typeof TABS)[number]; typeId: string }>({
     tab: 'new',
     typeId: ALL_TYPES,
   });
   const [searchText, setSearchText] = useState('');
-  useMarkReadWhileFocused((notification) => notification.module === 'requests');
+  // A message can be about a request on another tab, so it stays unread until that request is opened.
+  useMarkReadWhileFocused(({ module, type }) => module === 'requests' && type !== 'requests.messageReceived');
 
   const tabRequests = (tab === 'done' ? undefined : openRequests.data?.[tab]) ?? [];
   const typeOptions = types
@@ -78,13 +77,7 @@ export function RequestsScreen(): ReactNode {
             tabRequests.filter((request) => selectedTypeId === null || request.typeId === selectedTypeId),
           )}
           skeletonShape="cards"
-          renderItem={(request) => (
-            <RequestCard
-              request={request}
-              unreadCount={unreadCounts.get(request.id)}
-              isAssigneeShown={tab === 'team'}
-            />
-          )}
+          renderItem={(request) => <RequestCard request={request} isAssigneeShown={tab === 'team'} />}
           emptyState={<EmptyRequestList tab={tab} />}
         />
       )}

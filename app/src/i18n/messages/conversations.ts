@@ -16,6 +16,12 @@ export const conversationMessages = {
   attachPhoto: { en: 'Attach a photo', ru: 'Прикрепить фото', kk: 'Фото тіркеу', zh: '添加照片' },
   sending: { en: 'Sending…', ru: 'Отправляется…', kk: 'Жіберілуде…', zh: '发送中…' },
   notSent: { en: 'Not sent', ru: 'Не отправлено', kk: 'Жіберілмеді', zh: '未发送' },
+  sendFailed: {
+    en: 'Your message was not sent',
+    ru: 'Ваше сообщение не отправлено',
+    kk: 'Хабарламаңыз жіберілмеді',
+    zh: '您的消息未能发送',
+  },
   showEarlier: {
     en: 'Show earlier messages',
     ru: 'Показать более ранние',
