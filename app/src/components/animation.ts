@@ -2,8 +2,16 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
 
 /** Springs `value` to `toValue`, or sets it at once if the user has asked for reduced motion. */
-export async function animateSpring(value: Animated.Value, toValue: number, delayMs = 0): Promise<void> {
-  if (await AccessibilityInfo.isReduceMotionEnabled()) value.setValue(toValue);
+export async function animateSpring(
+  value: Animated.Value,
+  toValue: number,
+  delayMs = 0,
+  signal?: AbortSignal,
+): Promise<void> {
+  const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+  if (signal?.aborted) return;
+
+  if (isMotionReduced) value.setValue(toValue);
   else Animated.spring(value, { toValue, delay: delayMs, speed: 22, bounciness: 3, useNativeDriver: true }).start();
 }
 
@@ -11,7 +19,13 @@ export async function animateSpring(value: Animated.Value, toValue: number, dela
 export function useSpringValue(target: number, initialValue = target, delayMs = 0): Animated.Value {
   const [value] = useState(() => new Animated.Value(initialValue));
 
-  useEffect(() => void animateSpring(value, target, delayMs), [value, target, delayMs]);
+  useEffect(() => {
+    // A native animation that starts after its view has unmounted throws.
+    const controller = new AbortController();
+    void animateSpring(value, target, delayMs, controller.signal);
+    return () => controller.abort();
+  }, [value, target, delayMs]);
+  useEffect(() => () => value.stopAnimation(), [value]);
 
   return value;
 }

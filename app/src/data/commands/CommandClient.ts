@@ -1,4 +1,5 @@
 import {
+  CommandError,
   isOutcomeUnknown,
   isTaskCommand,
   type CommandInput,
@@ -17,6 +18,7 @@ const COMMAND_TIMEOUT_MS = 15_000;
 const TASK_COMMAND_TIMEOUT_MS = 60_000;
 
 export class CommandClient {
+  isClosed = false;
   /** The `commandId` of each user action whose outcome is unknown, by the hash of its name and input. */
   private readonly unsettledCommandIds = new Map<string, string>();
   private readonly services: Services;
@@ -27,12 +29,19 @@ export class CommandClient {
     this.monitor = monitor;
   }
 
+  /** Refuses every later command, which would carry the next employee's token. */
+  close(): void {
+    this.isClosed = true;
+  }
+
   /** Sends one command and rejects with a CommandError. For background work; screens use `useCommand`. */
   async send<Name extends CommandName>(
     name: Name,
     input: CommandInput<Name>,
     commandId = this.services.device.generateId(),
   ): Promise<CommandResult<Name>> {
+    if (this.isClosed) throw new CommandError('session_ended', `Command "${name}" was sent after sign-out.`);
+
     const functionName = isTaskCommand(name) ? 'executeTaskCommand' : 'executeCommand';
     const timeout = isTaskCommand(name) ? TASK_COMMAND_TIMEOUT_MS : COMMAND_TIMEOUT_MS;
     const callFunction = httpsCallable<CommandRequest, CommandResult<Name>>(

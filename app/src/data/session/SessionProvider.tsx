@@ -59,8 +59,10 @@ export function SessionProvider({ signedOutContent, CrashComponent, children }: 
       },
 
       signOut(reason) {
-        if (state.status !== 'signedIn') return;
+        // A late error in a closed account's command must not sign the next employee out.
+        if (state.status !== 'signedIn' || state.account.commands.isClosed) return;
 
+        state.account.commands.close();
         state.account.signOutListeners.forEach((listener) => listener());
         state.account.listeners.stopAll();
         void state.account.storedCache.remove();
