@@ -6,17 +6,29 @@ function buildSummary(date, overrides) {
   return { id: date, date, revenue: 0, billCount: 0, dishes: {}, tables: {}, staff: {}, ...overrides };
 }
 
-test('rounds the average bill to a minor unit', () => {
+test('adds up the revenue and the bills of all days', () => {
   const summaries = [
     buildSummary('2027-03-01', { revenue: 600, billCount: 1 }),
     buildSummary('2027-03-02', { revenue: 400, billCount: 2 }),
   ];
 
-  expect(buildSalesReport(summaries, RANGE)).toMatchObject({ revenue: 1000, billCount: 3, averageBill: 333 });
+  expect(buildSalesReport(summaries, RANGE)).toMatchObject({ revenue: 1000, billCount: 3 });
 });
 
-test('reports an average bill of 0 for a range with no sales', () => {
-  expect(buildSalesReport([], RANGE).averageBill).toBe(0);
+test.each([
+  [292_010_000, 228, 1_280_700],
+  [500_000, 3, 166_700],
+  [2500, 2, 1250],
+  [1000, 3, 333],
+  [0, 0, 0],
+])('rounds the average of %i minor units over %i bills to %i', (revenue, billCount, averageBill) => {
+  expect(buildSalesReport([buildSummary('2027-03-01', { revenue, billCount })], RANGE)).toMatchObject({ averageBill });
+});
+
+test('adds two summaries of one date to the same period', () => {
+  const summaries = [400, 600].map((revenue) => buildSummary('2027-03-01', { revenue, billCount: 1 }));
+
+  expect(buildSalesReport(summaries, RANGE).periods[0]).toMatchObject({ revenue: 1000, billCount: 2 });
 });
 
 test('includes the days with no sales', () => {

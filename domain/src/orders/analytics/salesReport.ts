@@ -1,5 +1,6 @@
 import { getWeekRange, listDates, type DateRange } from '../../core';
 import {
+  sumBillTotals,
   sumSalesTotals,
   type SalesBreakdown,
   type SalesDimension,
@@ -10,6 +11,10 @@ import {
 /** More bars than this are too thin to read or tap on a phone. */
 const MAX_PERIOD_COUNT = 31;
 const MAX_WEEKLY_DAY_COUNT = 7 * (MAX_PERIOD_COUNT - 1);
+
+const MINOR_UNITS_PER_MAJOR_UNIT = 100;
+/** In minor units. Below it a fraction is significant, as in 12.50 €; no average in tenge is this low. */
+const MIN_WHOLE_AVERAGE = 100 * MINOR_UNITS_PER_MAJOR_UNIT;
 
 type SalesPeriodUnit = 'day' | 'week' | 'month';
 
@@ -44,22 +49,24 @@ function selectPeriodUnit(dayCount: number): SalesPeriodUnit {
 }
 
 function buildPeriods(summaries: readonly SalesSummary[], dates: string[], unit: SalesPeriodUnit): SalesPeriod[] {
-  const summariesByDate = new Map(summaries.map((summary) => [summary.date, summary]));
-  const periodsByKey = new Map<string, SalesPeriod>();
+  const rangesByKey = new Map<string, DateRange>();
 
   for (const date of dates) {
     const key = PERIOD_KEY_GETTERS[unit](date);
-    const period = periodsByKey.get(key) ?? { startDate: date, revenue: 0, billCount: 0 };
-    const summary = summariesByDate.get(date) ?? { revenue: 0, billCount: 0 };
-
-    periodsByKey.set(key, {
-      startDate: period.startDate,
-      endDate: date,
-      revenue: period.revenue + summary.revenue,
-      billCount: period.billCount + summary.billCount,
-    });
+    rangesByKey.set(key, { startDate: rangesByKey.get(key)?.startDate ?? date, endDate: date });
   }
-  return [...periodsByKey.values()];
+  return [...rangesByKey.values()].map((range) => ({
+    ...range,
+    ...sumBillTotals(summaries.filter(({ date }) => date >= range.startDate && date <= range.endDate)),
+  }));
+}
+
+function calculateAverageBill(revenue: number, billCount: number): number {
+  if (billCount === 0) return 0;
+
+  const average = revenue / billCount;
+  const roundingStep = average < MIN_WHOLE_AVERAGE ? 1 : MINOR_UNITS_PER_MAJOR_UNIT;
+  return Math.round(average / roundingStep) * roundingStep;
 }
 
 function rankEntries(breakdown: SalesBreakdown): RankedSalesEntry[] {
@@ -77,7 +84,7 @@ export function buildSalesReport(summaries: readonly SalesSummary[], range: Date
   return {
     revenue,
     billCount,
-    averageBill: billCount === 0 ? 0 : Math.round(revenue / billCount),
+    averageBill: calculateAverageBill(revenue, billCount),
     periodUnit,
     periods: buildPeriods(summaries, dates, periodUnit),
     dishes: rankEntries(dishes),

@@ -17,12 +17,14 @@ export interface SalesEntry {
 /** Keyed by the id of the dish, table or employee. */
 export type SalesBreakdown = Record<string, SalesEntry>;
 
-interface SalesTotals extends Record<SalesDimension, SalesBreakdown> {
+interface BillTotals {
   revenue: number;
   billCount: number;
 }
 
-/** The paid bills of one business day. Its id is `date`. */
+export type SalesTotals = BillTotals & Record<SalesDimension, SalesBreakdown>;
+
+/** The paid bills of one business day, with `date` as its id; or one very long bill of that day, with the bill's id. */
 export interface SalesSummary extends SalesTotals {
   id: string;
   date: string;
@@ -64,14 +66,20 @@ export function calculateBillSales({ lines, total }: Pick<Bill, 'lines' | 'total
   };
 }
 
+export function sumBillTotals(totals: readonly BillTotals[]): BillTotals {
+  return {
+    revenue: totals.reduce((sum, { revenue }) => sum + revenue, 0),
+    billCount: totals.reduce((sum, { billCount }) => sum + billCount, 0),
+  };
+}
+
 /** Pass `totals` oldest first, so that each entry takes its latest name. */
 export function sumSalesTotals(totals: readonly SalesTotals[]): SalesTotals {
   const sumDimension = (dimension: SalesDimension): SalesBreakdown =>
     sumEntries(totals.flatMap((total) => Object.entries(total[dimension])));
 
   return {
-    revenue: totals.reduce((sum, { revenue }) => sum + revenue, 0),
-    billCount: totals.reduce((sum, { billCount }) => sum + billCount, 0),
+    ...sumBillTotals(totals),
     dishes: sumDimension('dishes'),
     tables: sumDimension('tables'),
     staff: sumDimension('staff'),

@@ -1,4 +1,5 @@
 import { createRestaurantFixture } from '../../../../tests/support/orderFixtures';
+import { recordSale } from './recordSale';
 
 test.each([
   ['2027-03-06T01:30:00+05:00', '2027-03-05'],
@@ -37,4 +38,21 @@ test("credits the order's waiter when a manager takes the payment", async () => 
 
   const [summary] = await business.listDocuments('salesSummaries');
   expect(summary.staff).toEqual({ [waiter.id]: { name: 'Aigerim', revenue: 200_000, count: 1 } });
+});
+
+// With one table and one waiter, 247 dishes take exactly 500 increments.
+test.each([
+  [247, '2027-03-05'],
+  [248, 'banquet'],
+])('records a bill of %i different dishes in the summary "%s"', async (dishCount, id) => {
+  const { business } = await createRestaurantFixture();
+  const line = { name: 'Dish', price: 100, qty: 1, tableId: 'table-4', employeeId: 'waiter', employeeName: 'Aigerim' };
+  const lines = Array.from({ length: dishCount }, (_, index) => ({ ...line, dishId: `dish-${index}` }));
+  const bill = { id: 'banquet', lines, total: 100 * dishCount };
+
+  await business.runTransaction(async (context) => recordSale(context, bill), Date.parse('2027-03-05T20:00:00+05:00'));
+
+  expect(await business.listDocuments('salesSummaries')).toMatchObject([
+    { id, date: '2027-03-05', billCount: 1, dishes: { 'dish-246': { revenue: 100, count: 1 } } },
+  ]);
 });

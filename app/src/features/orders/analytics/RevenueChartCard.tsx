@@ -13,6 +13,8 @@ import { CARD_PADDING, GUTTER, useTheme } from '../../../theme/theme';
 
 const CHART_HEIGHT = 110;
 const BAR_WIDTH_RATIO = 0.7;
+/** Up to this many bars each have a weekday; a longer chart is labelled with its first and last date. */
+const MAX_LABELED_BAR_COUNT = 7;
 
 /** Revenue over two or more periods. A tap on a bar or an arrow selects the period whose figures are shown. */
 export function RevenueChartCard({ report: { periods, periodUnit } }: { report: SalesReport }): ReactNode {
@@ -31,7 +33,10 @@ export function RevenueChartCard({ report: { periods, periodUnit } }: { report: 
       : formatDateRange(selectedPeriod);
   const barWidth = (width * BAR_WIDTH_RATIO) / periods.length;
   const barSpacing = (width * (1 - BAR_WIDTH_RATIO)) / (periods.length - 1);
-  const axisDates = [periods[0]?.startDate, periods.at(-1)?.endDate].filter((date) => date !== undefined);
+  const hasBarLabels = periods.length <= MAX_LABELED_BAR_COUNT && periodUnit === 'day';
+  const axisDates = hasBarLabels
+    ? periods.map((period) => period.startDate)
+    : [periods[0]?.startDate, periods.at(-1)?.endDate].filter((date) => date !== undefined);
 
   return (
     <Card>
@@ -92,8 +97,8 @@ export function RevenueChartCard({ report: { periods, periodUnit } }: { report: 
         />
         <View style={layoutStyles.spacedRow}>
           {axisDates.map((date) => (
-            <Text key={date} variant="small" tone="neutral">
-              {formatDate(date, 'short')}
+            <Text key={date} variant="small" tone="neutral" isCentered style={hasBarLabels && { width: barWidth }}>
+              {formatDate(date, hasBarLabels ? 'weekdayShort' : 'short')}
             </Text>
           ))}
         </View>
