@@ -38,7 +38,8 @@ export const deliveryScenario: Scenario = {
       id: `past-delivery-${index}`,
       status: 'delivered' as const,
       courierId: context.staff.courier.id,
-      createdAt: context.nowMs - (index + 6) * 4 * HOUR_MS,
+      createdAt: context.nowMs - (index + 7) * 4 * HOUR_MS,
+      closedAt: context.nowMs - (index + 7) * 4 * HOUR_MS + HOUR_MS,
     }));
 
     await context.business.setDocuments('deliveries', deliveries);

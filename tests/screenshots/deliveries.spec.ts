@@ -22,11 +22,11 @@ test('deliveries', async ({ phone }) => {
 
   await phone.pressControl(new RegExp(`^${t('common.close')}$`));
   await phone.pressControl(t('deliveries.complete'));
-  await phone.pressControl(t('orders.paymentMethods.card'));
+  await phone.pressControl(t('orders.paymentMethods.cash'));
   await phone.captureScreen('deliveries-payment');
 
   await phone.pressControl(t('deliveries.payment.confirm'));
-  await phone.waitForText(t('deliveries.paidWith', { method: t('orders.paymentMethods.card') }));
+  await phone.waitForText(t('deliveries.paidWith', { method: t('orders.paymentMethods.cash') }));
   await phone.captureScreen('deliveries-delivered');
 
   await phone.pressControl(t('common.back'));
@@ -34,6 +34,18 @@ test('deliveries', async ({ phone }) => {
   await phone.pressControl(`${t('common.take')}:`);
   await phone.waitForText(t('errors.delivery_not_ready'));
   await phone.captureScreen('deliveries-no-coordinates');
+
+  await phone.pressControl(t('common.moreActions'));
+  await phone.pressControl(t('deliveries.failure.title'));
+  await phone.pressControl(t('deliveries.failure.reasons.refused'));
+  await phone.pressControl(t('deliveries.failure.confirm'));
+  await phone.waitForText(t('deliveries.unpaid'));
+  await phone.captureScreen('deliveries-failed');
+
+  await phone.pressControl(t('common.back'));
+  await phone.pressControl(t('deliveries.lists.closed'));
+  await phone.waitForText(t('deliveries.collectedCash'));
+  await phone.captureScreen('deliveries-finished');
 });
 
 test('a delivery with no location permission, then taken by a colleague', async ({ phone }) => {
@@ -53,4 +65,7 @@ test('a delivery with no location permission, then taken by a colleague', async 
 
   await phone.pressControl(t('common.back'));
   await phone.captureScreen('deliveries-empty');
+
+  await phone.pressControl(t('deliveries.lists.closed'));
+  await phone.captureScreen('deliveries-finished-empty');
 });

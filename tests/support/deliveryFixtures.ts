@@ -1,4 +1,4 @@
-import { newDeliverySchema } from '@kezek/domain';
+import { DAY_MS, getTimeOfDay, newDeliverySchema } from '@kezek/domain';
 import { cookOrder } from '../../dev/fixtures/cookOrder';
 import { createDelivery } from '../../functions/src/orders/deliveries/createDelivery';
 import { buildLines, createRestaurantFixture } from './orderFixtures';
@@ -12,9 +12,9 @@ export const DELIVERY_REQUEST = {
   lines: buildLines({ soup: 2, tea: 1 }),
 };
 
-/** A restaurant with two couriers. */
+/** A restaurant with two couriers, in the middle of its business day. */
 export async function createCourierFixture() {
-  const fixture = await createRestaurantFixture();
+  const fixture = await createRestaurantFixture({ dayStartTime: getTimeOfDay(Date.now() - DAY_MS / 2, 'Asia/Almaty') });
   const [courier, secondCourier] = await Promise.all([
     fixture.business.addEmployee({ roles: ['courier'], name: 'Daniyar' }),
     fixture.business.addEmployee({ roles: ['courier'], name: 'Nurlan' }),

@@ -21,6 +21,11 @@ export const deliveryMessages = {
     kk: '{{count}} жұмыста',
     zh: '{{count}} 单进行中',
   },
+  lists: {
+    open: { en: 'Active', ru: 'Текущие', kk: 'Ағымдағы', zh: '进行中' },
+    closed: { en: 'Finished today', ru: 'Завершены сегодня', kk: 'Бүгін аяқталған', zh: '今日已结束' },
+  },
+  collectedCash: { en: 'Cash collected', ru: 'Получено наличными', kk: 'Қолма-қол алынды', zh: '已收现金' },
   stages: {
     cooking: { en: 'Cooking', ru: 'Готовится', kk: 'Дайындалуда', zh: '制作中' },
     ready: { en: 'Ready to pick up', ru: 'Можно забирать', kk: 'Алуға дайын', zh: '可取餐' },
@@ -52,6 +57,7 @@ export const deliveryMessages = {
     zh: '显示我和送达地址',
   },
   amountDue: { en: 'To collect', ru: 'К оплате', kk: 'Төлеуге', zh: '应收' },
+  unpaid: { en: 'Not paid', ru: 'Не оплачено', kk: 'Төленбеді', zh: '未收款' },
   paidWith: {
     en: 'Paid · {{method}}',
     ru: 'Оплачено · {{method}}',
@@ -95,6 +101,18 @@ export const deliveryMessages = {
     ru: 'Доставка появится здесь, как только клиент сделает заказ.',
     kk: 'Клиент тапсырыс берген бойда жеткізу осында шығады.',
     zh: '顾客下单后，外送订单会立即显示在这里。',
+  },
+  closedEmptyTitle: {
+    en: 'Nothing finished today',
+    ru: 'Сегодня завершённых нет',
+    kk: 'Бүгін аяқталғаны жоқ',
+    zh: '今天还没有已结束的外送',
+  },
+  closedEmptyText: {
+    en: 'Finished deliveries appear here, with the cash collected.',
+    ru: 'Здесь будут завершённые доставки и сумма полученных наличных.',
+    kk: 'Аяқталған жеткізулер мен алынған қолма-қол ақша осында шығады.',
+    zh: '已结束的外送和已收现金会显示在这里。',
   },
   colleagueText: {
     en: 'Only its courier sees a delivery once it is taken. Go back to the list.',

@@ -54,3 +54,8 @@ export function sortDeliveries(deliveries: readonly Delivery[], employeeId: stri
     (first, second) => getRank(first) - getRank(second) || first.createdAt - second.createdAt,
   );
 }
+
+/** The amount that the couriers of `deliveries` received in cash. */
+export function sumCollectedCash(deliveries: readonly Delivery[]): number {
+  return deliveries.filter(({ method }) => method === 'cash').reduce((sum, { total }) => sum + total, 0);
+}

@@ -20,7 +20,7 @@ const DANGER_AGE_MINUTES = 60;
 
 export const DeliveryCard = memo(function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatRecentTime } = useFormatters();
   const { employee } = useSession();
   const navigation = useNavigation();
   const courierLabel = delivery.courierId === employee.id ? t('deliveries.own') : delivery.courierName;
@@ -40,7 +40,16 @@ export const DeliveryCard = memo(function DeliveryCard({ delivery }: { delivery:
         />
         <View style={layoutStyles.wrappingRow}>
           <DeliveryStageChip delivery={delivery} />
-          <AgeChip since={delivery.createdAt} warningMinutes={WARNING_AGE_MINUTES} dangerMinutes={DANGER_AGE_MINUTES} />
+          {delivery.closedAt === null ? (
+            <AgeChip
+              since={delivery.createdAt}
+              warningMinutes={WARNING_AGE_MINUTES}
+              dangerMinutes={DANGER_AGE_MINUTES}
+            />
+          ) : (
+            <StatusChip label={formatRecentTime(delivery.closedAt)} />
+          )}
+          {delivery.method !== null && <StatusChip label={t(`orders.paymentMethods.${delivery.method}`)} />}
           {courierLabel !== null && <StatusChip label={courierLabel} icon={ProfileIcon} />}
         </View>
       </ScalePressable>
