@@ -103,6 +103,17 @@ test('a supervisor cancels a ticket after confirming', async () => {
   expect(await business.listDocuments('tickets')).toMatchObject([{ status: 'cancelled', isNoShow: false }]);
 });
 
+test("an operator sees all tickets without the supervisor's actions", async () => {
+  const { operator, addTicket } = await createQueueFixture();
+  await addTicket();
+  const phone = await openQueue(operator);
+
+  await phone.pressControl('All tickets');
+
+  expect(await phone.screen.findByText('001')).toBeOnTheScreen();
+  expect(phone.screen.queryAllByRole('button', { name: /: 001$/ })).toEqual([]);
+});
+
 test('Home shows an operator with no window only the ticket whose service is unattended', async () => {
   const { secondOperator, addTicket } = await createAttendedQueueFixture();
   await addTicket('check-in');

@@ -1,6 +1,9 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { firestore } from '../../dev/fixtures/emulatorFirestore';
 import { createTestBusiness } from '../../dev/fixtures/TestBusiness';
+import { connectToFakeRedmine } from '../../dev/redmine/connectToFakeRedmine';
 import { PRIORITY_IDS, STATUS_IDS } from '../../dev/redmine/directory';
+import { getTaskServiceConnectionRef } from '../../functions/src/tasks/taskServiceConnection';
 import { createTaskFixture } from '../support/createTaskFixture';
 import { launchApp } from '../support/TestPhone';
 
@@ -127,6 +130,16 @@ test('a comment that is waiting to send can be removed', async () => {
   expect(phone.screen.queryByText('Meant for another task')).not.toBeOnTheScreen();
 });
 
+test('Send waits for a photo that is still being resized', async () => {
+  const { phone } = await openTask();
+  phone.fakes.photos.saveFiles = () => new Promise(() => undefined);
+  await phone.pressControl(/^Add a comment/);
+
+  await phone.pressControl('Gallery');
+
+  expect(await phone.screen.findByRole('button', { name: 'Send', busy: true })).toBeDisabled();
+});
+
 test('a new task with no title shows the error beside the field', async () => {
   const { phone } = await openTaskList();
   await phone.pressControl('New task');
@@ -136,13 +149,47 @@ test('a new task with no title shows the error beside the field', async () => {
   expect(await phone.screen.findByText('Fill this in')).toBeOnTheScreen();
 });
 
-test('the open list shows a new task by polling', async () => {
-  const { phone, addIssue } = await openTaskList();
+describe('polling', () => {
+  let setIntervalSpy;
 
-  addIssue('Count the glasses');
+  beforeEach(() => {
+    setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  });
+  afterEach(() => setIntervalSpy.mockRestore());
 
-  expect(await phone.screen.findAllByText('Count the glasses', {}, { timeout: 60_000, interval: 500 })).not.toEqual([]);
-}, 120_000);
+  /** Fires the timers of `intervalMs` until `text` is shown. Fake timers would also stop the emulators' transport. */
+  function pollUntilShown(phone, intervalMs, text) {
+    return waitFor(
+      () => {
+        setIntervalSpy.mock.calls.filter(([, delayMs]) => delayMs === intervalMs).forEach(([callback]) => callback());
+        return phone.screen.getByText(text);
+      },
+      { interval: 500 },
+    );
+  }
+
+  test('the open list refreshes every 30 seconds', async () => {
+    const { phone, issue } = await openTaskList();
+    issue.subject = 'Check the tap';
+    // The sync that opening the list starts can deliver the first change, but not the second.
+    await pollUntilShown(phone, 30_000, 'Check the tap');
+
+    issue.subject = 'Replace the tap';
+
+    expect(await pollUntilShown(phone, 30_000, 'Replace the tap')).toBeOnTheScreen();
+  });
+
+  test('a new assignment alerts on Home within three minutes', async () => {
+    const { employee, addIssue } = await createTaskFixture();
+    const phone = await launchApp(employee);
+    await phone.screen.findByText('1 to do');
+
+    addIssue('Count the glasses');
+
+    await pollUntilShown(phone, 180_000, '2 to do');
+    expect(await employee.listNotifications()).toMatchObject([{ params: { title: 'Count the glasses' } }]);
+  });
+});
 
 test('a new assignment alerts on Home when the app returns to the foreground', async () => {
   const { employee, addIssue } = await createTaskFixture();
@@ -168,6 +215,19 @@ test('the last copy is shown while the service is down, until Retry succeeds', a
   await phone.pressControl('Retry');
 
   expect(await phone.screen.findByText('Replace the tap')).toBeOnTheScreen();
+});
+
+test('a first sync that ends in a server error can be retried', async () => {
+  const { business, redmine, employee } = await createTaskFixture();
+  await getTaskServiceConnectionRef(firestore, business.id).update({ baseUrl: null });
+  const phone = await launchApp(employee);
+  await phone.pressControl('Tasks');
+  await phone.findControl('Retry');
+
+  await connectToFakeRedmine(business.id, redmine.url);
+  await phone.pressControl('Retry');
+
+  expect(await phone.screen.findByText('Fix the tap')).toBeOnTheScreen();
 });
 
 test.each([

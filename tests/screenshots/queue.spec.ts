@@ -22,6 +22,10 @@ test('queue', async ({ phone }) => {
   await phone.waitForText(t('queue.callAgain'));
   await phone.captureScreen('queue-called');
 
+  await phone.pressControl(t('queue.noShow'));
+  await phone.captureScreen('queue-no-show');
+
+  await phone.pressControl(t('queue.keep'));
   await phone.pressControl(t('queue.start'));
   await phone.waitForText(t('queue.finish'));
   await phone.captureScreen('queue-serving');
@@ -32,7 +36,11 @@ test('queue', async ({ phone }) => {
   await phone.pressControl(`${t('common.moreActions')}: 005`);
   await phone.captureScreen('queue-ticket-actions');
 
-  await phone.pressControl(t('common.close'));
+  await phone.pressControl(t('common.handover.action'));
+  await phone.pressControl(staff.queueOperator.name);
+  await phone.waitForText(t('queue.reservedFor', { name: staff.queueOperator.name }));
+  await phone.captureScreen('queue-handed-over');
+
   await phone.pressControl(t('queue.newTicket.title'));
   await phone.fillField(t('queue.newTicket.phone'), '8 701 555 01 01');
   await phone.pressControl('Check-in');
@@ -41,6 +49,14 @@ test('queue', async ({ phone }) => {
   await phone.pressControl(t('queue.newTicket.submit'));
   await phone.waitForText(t('queue.newTicket.issuedTitle'));
   await phone.captureScreen('queue-ticket-issued');
+});
+
+test('queue with no windows', async ({ phone }) => {
+  await phone.signIn((await seedDemoBusiness({ seededModules: [] })).staff.queueOperator);
+
+  await phone.pressControl(phone.t('modules.queue'));
+  await phone.waitForText(phone.t('queue.windows.emptyTitle'));
+  await phone.captureScreen('queue-no-windows');
 });
 
 test('empty queue', async ({ phone }) => {

@@ -27,6 +27,10 @@ test('task list and details', async ({ phone }) => {
   await phone.waitForText('It got worse after lunch.');
   await phone.captureScreen('tasks-detail');
 
+  await phone.pressControl(t('tasks.start'));
+  await phone.waitForText(t('tasks.statuses.in_progress'));
+  await phone.captureScreen('tasks-in-progress');
+
   await phone.pressControl(t('tasks.assign'));
   await phone.captureScreen('tasks-assign');
 
@@ -53,6 +57,10 @@ test('new task', async ({ phone }) => {
   await phone.pressControl(t('tasks.fields.assignee'));
   await phone.pressControl(staff.secondWaiter.name);
   await phone.captureScreen('tasks-new');
+
+  await phone.pressControl(t('common.dates.tomorrow'));
+  await phone.getControl(t('tasks.fields.date')).scrollIntoViewIfNeeded();
+  await phone.captureScreen('tasks-new-due-date');
 
   await business.collections.employees.doc(staff.secondWaiter.id).update({ taskServiceUserId: null });
   await phone.pressControl(t('common.send'));
