@@ -1,5 +1,6 @@
 import {
   CommandError,
+  HOUR_MS,
   isOutcomeUnknown,
   isTaskCommand,
   type CommandInput,
@@ -16,11 +17,13 @@ import { toCommandError } from './toCommandError';
 
 const COMMAND_TIMEOUT_MS = 15_000;
 const TASK_COMMAND_TIMEOUT_MS = 60_000;
+/** After this long, the same input is a new intention, such as scanning the same check-in code the next day. */
+const RETRY_WINDOW_MS = HOUR_MS;
 
 export class CommandClient {
   isClosed = false;
-  /** The `commandId` of each user action whose outcome is unknown, by the hash of its name and input. */
-  private readonly unsettledCommandIds = new Map<string, string>();
+  /** Each user action whose outcome is unknown, by the hash of its name and input. */
+  private readonly unsettledActions = new Map<string, { commandId: string; failedAt: number }>();
   private readonly services: Services;
   private readonly monitor: ConnectivityMonitor;
 
@@ -74,15 +77,19 @@ export class CommandClient {
   ): Promise<CommandResult<Name>> {
     try {
       const result = await this.send(name, input, commandId);
-      this.unsettledCommandIds.clear();
+      this.unsettledActions.clear();
       return result;
     } catch (error) {
-      if (isOutcomeUnknown(toCommandError(error))) this.unsettledCommandIds.set(hashKey([name, input]), commandId);
+      if (isOutcomeUnknown(toCommandError(error))) {
+        this.unsettledActions.set(hashKey([name, input]), { commandId, failedAt: Date.now() });
+      }
       throw error;
     }
   }
 
   getUserActionId(name: CommandName, input: unknown): string {
-    return this.unsettledCommandIds.get(hashKey([name, input])) ?? this.services.device.generateId();
+    const action = this.unsettledActions.get(hashKey([name, input]));
+    const isRetry = action !== undefined && Date.now() - action.failedAt < RETRY_WINDOW_MS;
+    return isRetry ? action.commandId : this.services.device.generateId();
   }
 }
