@@ -1,3 +1,4 @@
+import { generatePhoneNumber } from '../../../../dev/fixtures/TestBusiness';
 import { createAdminFixture, createOneDishFixture } from '../../../../tests/support/adminFixture';
 
 test("lets a colleague take a deactivated waiter's table and collect its whole bill", async () => {
@@ -15,6 +16,37 @@ test("lets a colleague take a deactivated waiter's table and collect its whole b
 
   expect(table.waiterId).toBe(colleague.id);
   expect(await business.getDocument('bills', billId)).toMatchObject({ status: 'paid', total: 300000 });
+});
+
+describe('updateEmployee', () => {
+  async function updateWaiterWithWindow(changes) {
+    const { business, admin } = await createAdminFixture();
+    const { id, name, phone } = await business.addEmployee({ roles: ['waiter', 'queue_operator'] });
+    await business.setDocuments('tables', [{ id: 'table', waiterId: id }]);
+    await business.setDocuments('windows', [{ id: 'window', operatorId: id }]);
+    await business.setDocuments('requests', [{ id: 'request', assigneeId: id, status: 'taken' }]);
+
+    await admin.executeCommand('updateEmployee', { employeeId: id, name, phone, ...changes });
+
+    return {
+      hasTable: (await business.getDocument('tables', 'table')).waiterId === id,
+      hasWindow: (await business.getDocument('windows', 'window')).operatorId === id,
+      hasRequest: (await business.getDocument('requests', 'request')).assigneeId === id,
+    };
+  }
+
+  test.each([
+    [['cook', 'queue_operator'], { hasTable: false, hasWindow: true, hasRequest: true }],
+    [['manager'], { hasTable: true, hasWindow: false, hasRequest: true }],
+  ])('with the new roles %j, leaves a waiter and queue operator %j', async (roles, expected) => {
+    expect(await updateWaiterWithWindow({ roles })).toEqual(expected);
+  });
+
+  test('releases work when the phone number changes together with the roles', async () => {
+    expect(await updateWaiterWithWindow({ roles: [], phone: generatePhoneNumber() })).toMatchObject({
+      hasTable: false,
+    });
+  });
 });
 
 describe('deactivateEmployee', () => {

@@ -5,8 +5,12 @@ import { getRequiredDocument } from '../../database/documents';
 import type { CommandContext } from '../../pipeline/context';
 import { assertActiveRecords } from '../records/recordChecks';
 import { assertNotLastAdmin, assertPhoneAvailable, getActiveEmployee } from './accountChecks';
+import { listRevokedPermissions, releaseAssignments } from './releaseAssignments';
 
-/** A change of roles or phone number ends the employee's sessions. The PIN stays the same. */
+/**
+ * A change of roles or phone number ends the employee's sessions; the PIN stays the same.
+ * Open work that the new roles do not permit is released.
+ */
 export async function updateEmployee(context: CommandContext, input: ParsedInput<'updateEmployee'>): Promise<void> {
   const { firestore, transaction, collections } = context;
   const { employeeId, name, roles, stationId, taskServiceUserId } = input;
@@ -17,12 +21,14 @@ export async function updateEmployee(context: CommandContext, input: ParsedInput
 
   if (!roles.includes('admin')) await assertNotLastAdmin(context, employee);
   if (stationId && stationId !== employee.stationId) await assertActiveRecords(context, 'stations', [stationId]);
+  if (hasNewPhone) await assertPhoneAvailable(context, phone);
 
-  if (hasNewPhone) {
-    await assertPhoneAvailable(context, phone);
-    const previousCredentialRef = getCredentialRef(firestore, employee.phone);
-    const credential = await getRequiredDocument(transaction, previousCredentialRef);
-    transaction.delete(previousCredentialRef).create(getCredentialRef(firestore, phone), credential);
+  const previousCredentialRef = getCredentialRef(firestore, employee.phone);
+  const movedCredential = hasNewPhone ? await getRequiredDocument(transaction, previousCredentialRef) : null;
+
+  await releaseAssignments(context, employeeId, listRevokedPermissions(employee, roles));
+  if (movedCredential) {
+    transaction.delete(previousCredentialRef).create(getCredentialRef(firestore, phone), movedCredential);
   }
 
   const profile = { name, roles, stationId };

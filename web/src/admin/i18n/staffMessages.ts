@@ -44,6 +44,12 @@ export const employeeMessages = {
     kk: 'Сақтаған соң қызметкер қайта кіруі керек. PIN-код өзгермейді.',
     zh: '保存后该员工需重新登录，PIN 码不变。',
   },
+  releaseWarning: {
+    en: 'Colleagues can take the open work that the new roles do not cover.',
+    ru: 'Открытые дела, недоступные новым ролям, смогут взять коллеги.',
+    kk: 'Жаңа рөлдерге кірмейтін ашық істерді әріптестері ала алады.',
+    zh: '新岗位无法处理的未完成工作可由同事接手。',
+  },
   pinTitle: { en: 'PIN for {{name}}', ru: 'PIN-код: {{name}}', kk: 'PIN-код: {{name}}', zh: '{{name}} 的 PIN 码' },
   pinText: {
     en: 'They sign in to Kezek with {{phone}} and this PIN.',

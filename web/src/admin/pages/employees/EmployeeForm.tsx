@@ -35,6 +35,7 @@ export function EmployeeForm({ record: employee, onClose }: RecordFormProps<Empl
     },
   );
   const isCook = form.values.roles.includes('cook');
+  const hasRemovedRole = roles.some((role) => !form.values.roles.includes(role));
 
   async function saveEmployee(values: ParsedInput<'createEmployee'>): Promise<void> {
     const details = { ...values, stationId: isCook ? values.stationId : null };
@@ -77,7 +78,9 @@ export function EmployeeForm({ record: employee, onClose }: RecordFormProps<Empl
         />
       )}
       {employee && (form.isDirty('roles') || form.isDirty('phone')) && (
-        <Alert color="warning">{t('employees.signOutWarning')}</Alert>
+        <Alert color="warning">
+          {t('employees.signOutWarning')} {hasRemovedRole && t('employees.releaseWarning')}
+        </Alert>
       )}
     </FormModal>
   );
