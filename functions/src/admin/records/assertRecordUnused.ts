@@ -1,20 +1,14 @@
-import {
-  CommandError,
-  CURRENT_TICKET_STATUSES,
-  OPEN_CALL_STATUSES,
-  OPEN_TICKET_STATUSES,
-  type AdminErrorCode,
-  type ArchivableCollectionName,
-} from '@kezek/domain';
+import { CommandError, listRemainingItems, type AdminErrorCode, type ArchivableCollectionName } from '@kezek/domain';
 import type { Query } from 'firebase-admin/firestore';
 import type { BusinessCollections } from '../../database/collections';
-import { queryDocuments } from '../../database/documents';
+import { queryDocuments, queryDocumentsUnlocked } from '../../database/documents';
 import type { CommandContext } from '../../pipeline/context';
+import { listOpenWorkQueries } from './listOpenWorkQueries';
 
 type DependentQuery = [errorCode: AdminErrorCode, query: Query<{ id: string; name?: string; label?: string }>];
 
 function listDependentQueries(
-  { dishes, employees, orders, calls, windows, tickets }: BusinessCollections,
+  { dishes, employees, windows }: BusinessCollections,
   collectionName: ArchivableCollectionName,
   id: string,
 ): DependentQuery[] {
@@ -28,22 +22,20 @@ function listDependentQueries(
         ['used_by_dish', activeDishes.where('stationId', '==', id)],
         ['used_by_employee', employees.where('stationId', '==', id)],
       ];
-    case 'tables':
-      return [
-        ['has_open_work', orders.where('tableId', '==', id).where('isOpen', '==', true)],
-        ['has_open_work', calls.where('tableId', '==', id).where('status', 'in', OPEN_CALL_STATUSES)],
-      ];
     case 'queueServices':
-      return [
-        ['used_by_window', windows.where('isArchived', '==', false).where('serviceIds', 'array-contains', id)],
-        ['has_open_work', tickets.where('serviceId', '==', id).where('status', 'in', OPEN_TICKET_STATUSES)],
-      ];
-    case 'windows':
-      return [['has_open_work', tickets.where('windowId', '==', id).where('status', 'in', CURRENT_TICKET_STATUSES)]];
-    case 'dishes':
-    case 'requestTypes':
-      // Orders and requests hold a copy of what they need.
+      return [['used_by_window', windows.where('isArchived', '==', false).where('serviceIds', 'array-contains', id)]];
+    default:
       return [];
+  }
+}
+
+/** An order item keeps its `stationId` after its dish is moved or archived. */
+async function assertStationIdle({ collections }: CommandContext, stationId: string): Promise<void> {
+  const orders = await queryDocumentsUnlocked(collections.orders.where('isOpen', '==', true));
+  const items = orders.flatMap(listRemainingItems).filter((item) => item.stationId === stationId);
+
+  if (items.some(({ stage }) => stage === 'new' || stage === 'cooking')) {
+    throw new CommandError('has_open_work', `Station ${stationId} has an order item with stage "new" or "cooking".`);
   }
 }
 
@@ -62,4 +54,15 @@ export async function assertRecordUnused(
       });
     }
   }
+  for (const [, query] of listOpenWorkQueries(context.collections, collectionName, id)) {
+    const [openWork] = await queryDocuments(context.transaction, query.limit(1));
+
+    if (openWork) {
+      throw new CommandError(
+        'has_open_work',
+        `Open document "${openWork.id}" refers to "${id}" of "${collectionName}".`,
+      );
+    }
+  }
+  if (collectionName === 'stations') await assertStationIdle(context, id);
 }

@@ -46,6 +46,51 @@ describe('saving', () => {
   });
 });
 
+describe('renaming', () => {
+  test.each(['orders', 'calls'])("relabels a table's open %s", async (collectionName) => {
+    const { business, admin, dish, tableId, guestPath } = await createOneDishFixture();
+    await httpApi.post(`${guestPath}/${collectionName}`).send({ lines: [{ dishId: dish.id, qty: 1 }] });
+
+    await admin.executeCommand('saveTable', { id: tableId, label: '12' });
+
+    expect(await business.listDocuments(collectionName)).toMatchObject([{ tableLabel: '12' }]);
+  });
+
+  test("keeps a table's session state", async () => {
+    const { business, admin, tableId } = await createOneDishFixture();
+    const sessionState = { tableSession: { id: 'session' }, sessionIndex: 3, unconfirmedOrderIds: ['order'] };
+    await business.collections.tables.doc(tableId).update(sessionState);
+
+    await admin.executeCommand('saveTable', { id: tableId, label: '12' });
+
+    expect(await business.getDocument('tables', tableId)).toMatchObject(sessionState);
+  });
+
+  test("relabels a window's current ticket, but not a finished one", async () => {
+    const { business, admin, serviceId, windowId } = await createWindowFixture();
+    await business.setDocuments('tickets', [
+      { id: 'current', windowId, windowLabel: 'Desk', status: 'called' },
+      { id: 'finished', windowId, windowLabel: 'Desk', status: 'done' },
+    ]);
+
+    await admin.executeCommand('saveServiceWindow', { id: windowId, label: 'Window 2', serviceIds: [serviceId] });
+
+    expect(await business.listDocuments('tickets')).toMatchObject([
+      { windowLabel: 'Window 2' },
+      { windowLabel: 'Desk' },
+    ]);
+  });
+
+  test('updates the service name on a waiting ticket', async () => {
+    const { business, admin, serviceId } = await createWindowFixture();
+    await business.setDocuments('tickets', [{ id: 'ticket', serviceId, serviceName: 'Check-in', status: 'waiting' }]);
+
+    await admin.executeCommand('saveQueueService', { id: serviceId, name: 'Arrivals' });
+
+    expect(await business.getDocument('tickets', 'ticket')).toMatchObject({ serviceName: 'Arrivals' });
+  });
+});
+
 describe('archiving', () => {
   test.each([
     ['categories', 'categoryId'],
@@ -65,6 +110,14 @@ describe('archiving', () => {
     await business.addEmployee({ roles: ['cook'], stationId: id });
 
     await expect(setArchived(admin, 'stations', id)).rejects.toMatchObject({ code: 'used_by_employee' });
+  });
+
+  test('refuses a station that still has an archived dish to prepare', async () => {
+    const { admin, dish, tableId } = await createOneDishFixture();
+    await admin.executeCommand('sendOrder', { tableId, lines: [{ dishId: dish.id, qty: 1 }] });
+    await setArchived(admin, 'dishes', dish.id);
+
+    await expect(setArchived(admin, 'stations', dish.stationId)).rejects.toMatchObject({ code: 'has_open_work' });
   });
 
   test.each(['orders', 'calls'])('refuses a table whose guest has open %s', async (path) => {
