@@ -41,6 +41,16 @@ describe('GET /menu', () => {
     expect(dishes).toEqual([{ id: dish.id, name: 'Plov', price: 150000, allergens: [], isSoldOut: true }]);
   });
 
+  test('compresses a long menu', async () => {
+    const { business, dish, guestPath } = await createOneDishFixture();
+    const dishes = Array.from({ length: 40 }, (_, index) => ({ ...dish, id: `dish-${index}`, isArchived: false }));
+    await business.setDocuments('dishes', dishes);
+
+    const response = await httpApi.get(`${guestPath}/menu`).set('Accept-Encoding', 'gzip');
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+  });
+
   test('omits an archived dish and its empty category', async () => {
     const { admin, dish, guestPath } = await createOneDishFixture();
 

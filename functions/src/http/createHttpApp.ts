@@ -1,4 +1,5 @@
 import { CommandError } from '@kezek/domain';
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import type { Auth } from 'firebase-admin/auth';
@@ -11,6 +12,7 @@ import { handleHttpError } from './handleHttpError';
 export function createHttpApp(backend: Backend, auth: Auth): Express {
   const app = express();
   app.disable('x-powered-by');
+  app.use(compression());
 
   // No route authenticates by cookie, so any origin may call the API.
   app.use('/api', cors(), express.json({ limit: '1mb' }));

@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import compression from 'compression';
 import express, { Router } from 'express';
 
 // `npm run build:web` writes the pages beside the bundle, so that they are deployed with it.
@@ -16,7 +15,6 @@ const PAGE_HEADERS = {
 export function createWebPageRouter(): Router {
   const router = Router({ strict: true });
 
-  router.use(compression());
   router.get('/admin/', (_request, response) => response.redirect('../admin'));
   router.use('/assets', express.static(join(WEB_DIRECTORY, 'assets'), { immutable: true, maxAge: '1y' }));
   router.use(
