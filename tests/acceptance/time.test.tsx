@@ -91,6 +91,16 @@ describe('marking', () => {
     expect(await phone.findControl('Mark arrival')).toBeOnTheScreen();
   });
 
+  test("flags yesterday's incomplete arrival and opens its day", async () => {
+    const { business, employee } = await createTimeFixture({ timezone: createEveningClock().timezone });
+    await addOpenArrival(business, employee, Date.now() - DAY_MS);
+    const phone = await openTimeTab(employee);
+
+    await phone.pressControl(/Departure not marked/);
+
+    expect(await phone.screen.findByText('These hours count once a manager adds it.')).toBeOnTheScreen();
+  });
+
   test('offers a new arrival after "I forgot to mark departure"', async () => {
     const phone = await openTimeTab((await createOnShiftFixture()).employee);
 
@@ -149,6 +159,15 @@ describe('shift effects', () => {
     await waitFor(() =>
       expect(scheduledMessages.get('departure-reminder').dueAt).toBeGreaterThan(getTodayInstant('23:09')),
     );
+  });
+
+  test('shows the reminder on Home when the app opens after it was due', async () => {
+    const { business, employee, shift, getTodayInstant } = await createOnShiftFixture();
+    await business.setDocuments('shifts', [{ ...shift, plannedEnd: getTodayInstant('18:00') }]);
+
+    const phone = await launchApp(employee);
+
+    expect(await phone.screen.findByText('Your shift ended at 18:00')).toBeOnTheScreen();
   });
 
   test('holds the wake lock until departure when keepScreenOn is set', async () => {

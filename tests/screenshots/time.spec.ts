@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@kezek/domain';
+import { DAY_MS, HOUR_MS } from '@kezek/domain';
 import { createPosition, RESTAURANT_SITE } from '../../dev/fixtures/positions';
 import { addOpenArrival, buildShift } from '../../dev/fixtures/timeRecords';
 import { seedDemoBusiness } from '../../dev/seed/seedDemoBusiness';
@@ -59,6 +59,17 @@ test('departure', async ({ phone }) => {
   await phone.pressControl(t('common.close'));
   await phone.disconnect();
   await phone.captureScreen('time-offline');
+});
+
+test('an earlier incomplete day', async ({ phone }) => {
+  const { t } = phone;
+  const { business, staff, nowMs } = await seedDemoBusiness({ seededModules: ['time'] });
+  await addOpenArrival(business, staff.admin, nowMs - DAY_MS);
+  await phone.signIn(staff.admin);
+
+  await phone.pressControl(t('modules.time'));
+  await phone.waitForText(t('time.incompleteTitle'));
+  await phone.captureScreen('time-earlier-incomplete');
 });
 
 test('team time', async ({ phone }) => {

@@ -24,13 +24,16 @@ export function getAdjacentShiftRange(instant: number, settings: BusinessDaySett
   return { startDate: addDays(businessDate, -1), endDate: addDays(businessDate, 1) };
 }
 
+/** True from shortly before the planned start until the planned end. */
+export function isShiftActive(shift: Shift, instant: number): boolean {
+  return shift.plannedStart - EARLY_ARRIVAL_WINDOW_MS <= instant && instant < shift.plannedEnd;
+}
+
 /**
  * The date that an arrival at `instant` counts toward: that of the shift which is running or about to start,
  * otherwise the business date. So a return from a break at 02:30 stays with the night shift.
  */
 export function getWorkDate(instant: number, shifts: readonly Shift[], settings: BusinessDaySettings): string {
-  const shiftDates = shifts
-    .filter((shift) => shift.plannedStart - EARLY_ARRIVAL_WINDOW_MS <= instant && instant < shift.plannedEnd)
-    .map((shift) => shift.date);
+  const shiftDates = shifts.filter((shift) => isShiftActive(shift, instant)).map((shift) => shift.date);
   return shiftDates.sort().at(-1) ?? getBusinessDate(instant, settings);
 }

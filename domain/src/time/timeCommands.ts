@@ -42,6 +42,7 @@ export const timeCommands = {
 
 export type TimeErrorCode =
   | MarkSequenceError
+  | 'mark_unchanged'
   | 'arrival_already_marked'
   | 'no_open_arrival'
   | 'mark_position_unreliable'

@@ -46,6 +46,11 @@ export function isIncompleteArrival({ incompleteAt }: TimeMark, nowMs: number): 
   return incompleteAt !== null && incompleteAt <= nowMs;
 }
 
+/** The instant from which an arrival at `at` with no departure is incomplete. */
+export function getIncompleteInstant(at: number, shift: Shift | undefined): number {
+  return Math.max(at + MAX_OPEN_ARRIVAL_MS, (shift?.plannedEnd ?? at) + MAX_OPEN_AFTER_PLANNED_END_MS);
+}
+
 /** The derived fields of an arrival at the instant `at`. `nextMark` is the employee's following mark, if any. */
 export function getArrivalTiming(
   at: number,
@@ -56,6 +61,6 @@ export function getArrivalTiming(
   const date = getWorkDate(at, shifts, settings);
   if (nextMark) return { date, incompleteAt: nextMark.kind === 'departure' ? null : at };
 
-  const plannedEnd = shifts.find((shift) => shift.date === date)?.plannedEnd ?? at;
-  return { date, incompleteAt: Math.max(at + MAX_OPEN_ARRIVAL_MS, plannedEnd + MAX_OPEN_AFTER_PLANNED_END_MS) };
+  const shift = shifts.find((candidate) => candidate.date === date);
+  return { date, incompleteAt: getIncompleteInstant(at, shift) };
 }

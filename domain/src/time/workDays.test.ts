@@ -4,6 +4,7 @@ import {
   getAttendanceStatus,
   getCurrentWorkDay,
   getDepartureReminderInstant,
+  suggestMissingMark,
 } from './attendance';
 import { getArrivalTiming } from './timeMark';
 import { calculateRunningTotals, calculateWorkedMinutes, summarizeWorkDays } from './workDays';
@@ -22,6 +23,7 @@ const DAY_SHIFT = {
   standardMinutes: 480,
 };
 const NIGHT_SHIFT = { ...DAY_SHIFT, plannedStart: toInstant('18:00'), plannedEnd: toInstant('08:00', TUESDAY) };
+const EARLY_TUESDAY_SHIFT = { ...NIGHT_SHIFT, date: TUESDAY, plannedStart: toInstant('02:00', TUESDAY) };
 
 function buildMark(kind, timeOfDay, overrides = {}) {
   return { employeeId: 'aigerim', kind, at: toInstant(timeOfDay), date: MONDAY, incompleteAt: null, ...overrides };
@@ -129,6 +131,29 @@ describe('attendance', () => {
     const days = summarizeWorkDays([buildOpenArrival('18:00')], [], nowMs);
 
     expect(getCurrentWorkDay(days, 'aigerim', nowMs, SETTINGS).date).toBe('2027-01-04');
+  });
+
+  test.each([
+    ['just after its departure', '00:31', [], MONDAY],
+    ['2 h after its departure', '02:30', [], TUESDAY],
+    ['when the next shift is about to start', '00:31', [EARLY_TUESDAY_SHIFT], TUESDAY],
+  ])("chooses between a night's date and the next %s", (_description, timeOfDay, shifts, expectedDate) => {
+    const marks = [buildMark('arrival', '16:00'), buildMark('departure', '00:30', { at: toInstant('00:30', TUESDAY) })];
+    const nowMs = toInstant(timeOfDay, TUESDAY);
+    const days = summarizeWorkDays(marks, shifts, nowMs);
+
+    expect(getCurrentWorkDay(days, 'aigerim', nowMs, SETTINGS).date).toBe(expectedDate);
+  });
+
+  test.each([
+    ['at the planned end', ['09:00'], '17:00'],
+    ['before the next arrival', ['09:00', '14:00'], '13:59'],
+    ['after an arrival that followed the planned end', ['20:00'], '23:00'],
+  ])('suggests a missing departure %s', (_description, arrivalTimes, expectedTime) => {
+    const nowMs = toInstant('23:00');
+    const [day] = summarizeWorkDays(arrivalTimes.map(buildOpenArrival), [DAY_SHIFT], nowMs);
+
+    expect(suggestMissingMark(day, nowMs, SETTINGS)).toEqual({ kind: 'departure', at: toInstant(expectedTime) });
   });
 
   test('has no departure reminder for an arrival after the shift', () => {

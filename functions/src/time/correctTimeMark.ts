@@ -25,6 +25,7 @@ export async function correctTimeMark(
   ]);
   const { next } = adjacentMarks;
 
+  if (at === mark.at) throw new CommandError('mark_unchanged', `Mark ${mark.id} already has at=${at}.`);
   assertNoSequenceError(findCorrectionError({ kind: mark.kind, at }, adjacentMarks, context.nowMs), at);
   if (mark.corrections.length >= MAX_CORRECTION_COUNT) {
     throw new CommandError('input_too_large', `Mark ${mark.id} already has ${MAX_CORRECTION_COUNT} corrections.`, {

@@ -2,13 +2,12 @@ import {
   CommandError,
   getArrivalTiming,
   getTimeOfDay,
-  isOpenArrival,
   type MarkReceipt,
   type Shift,
   type TimeMark,
 } from '@kezek/domain';
 import type { CommandContext } from '../pipeline/context';
-import { getLastMark, listAdjacentShifts } from './timeQueries';
+import { getOpenArrival, listAdjacentShifts } from './timeQueries';
 import { updateOnShiftUntil } from './updateOnShiftUntil';
 
 interface ShiftState {
@@ -18,14 +17,9 @@ interface ShiftState {
 
 type MarkDetails = Pick<TimeMark, 'kind' | 'method' | 'locationName' | 'pointId' | 'lat' | 'lng'>;
 
-export async function getOpenArrival(context: CommandContext): Promise<TimeMark | null> {
-  const lastMark = await getLastMark(context, context.employee.id);
-  return lastMark && isOpenArrival(lastMark, context.nowMs) ? lastMark : null;
-}
-
 export async function loadShiftState(context: CommandContext): Promise<ShiftState> {
   const [openArrival, shifts] = await Promise.all([
-    getOpenArrival(context),
+    getOpenArrival(context, context.employee.id),
     listAdjacentShifts(context, context.employee.id, context.nowMs),
   ]);
   return { openArrival, shifts };

@@ -1,7 +1,7 @@
 import { CommandError, type ParsedInput } from '@kezek/domain';
 import { listStaffWithPermission, notifyStaff } from '../common/notifications';
 import type { CommandContext } from '../pipeline/context';
-import { getOpenArrival } from './ownMarks';
+import { getOpenArrival } from './timeQueries';
 import { updateOnShiftUntil } from './updateOnShiftUntil';
 
 /** Makes the caller's open arrival incomplete now, and asks the managers to add its departure. */
@@ -11,7 +11,7 @@ export async function reportMissedDeparture(
 ): Promise<void> {
   const { employee } = context;
   const [arrival, managers] = await Promise.all([
-    getOpenArrival(context),
+    getOpenArrival(context, employee.id),
     listStaffWithPermission(context, 'time.manage'),
   ]);
 

@@ -280,6 +280,7 @@ describe('correctTimeMark', () => {
   });
 
   test.each([
+    ['to its own time', toInstant('17:00'), 'mark_unchanged'],
     ['before its arrival', toInstant('08:00'), 'mark_out_of_order'],
     ['32 h after its arrival', toInstant('17:00', TUESDAY), 'work_period_too_long'],
   ])('rejects a departure moved %s', async (_description, at, expectedCode) => {

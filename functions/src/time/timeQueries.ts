@@ -1,11 +1,11 @@
-import { getAdjacentShiftRange, type AdjacentMarks, type Shift, type TimeMark } from '@kezek/domain';
+import { getAdjacentShiftRange, isOpenArrival, type AdjacentMarks, type Shift, type TimeMark } from '@kezek/domain';
 import { queryDocuments, queryDocumentsUnlocked } from '../database/documents';
 import type { BusinessContext } from '../pipeline/context';
 
-export async function getLastMark(context: BusinessContext, employeeId: string): Promise<TimeMark | undefined> {
+export async function getOpenArrival(context: BusinessContext, employeeId: string): Promise<TimeMark | null> {
   const query = context.collections.timeMarks.where('employeeId', '==', employeeId).orderBy('at', 'desc').limit(1);
   const [lastMark] = await queryDocuments(context.transaction, query);
-  return lastMark;
+  return lastMark && isOpenArrival(lastMark, context.nowMs) ? lastMark : null;
 }
 
 /** `mark` itself is excluded, whether or not it is stored yet. */

@@ -12,6 +12,7 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useHasPermission, useSession } from '../../data/session/sessionContexts';
 import { useFormatters } from '../../data/useFormatters';
 import { useMarkReadWhileFocused } from '../../data/useUnreadNotifications';
+import { IncompleteDayRow } from './IncompleteDayRow';
 import { MarkCard } from './MarkCard';
 import { MissedDepartureSheet } from './MissedDepartureSheet';
 import { TimeMarkList } from './TimeMarkList';
@@ -57,6 +58,11 @@ export function TimeScreen(): ReactNode {
           <>
             <WorkSummaryCard title={t('time.workedToday')} day={currentDay} />
             <MarkCard openArrival={currentDay.openArrival} />
+            {days
+              .filter(({ date, hasIncompleteArrival }) => hasIncompleteArrival && date !== currentDay.date)
+              .map((incompleteDay) => (
+                <IncompleteDayRow key={incompleteDay.date} day={incompleteDay} />
+              ))}
             <TimeMarkList title={t('time.todayMarks')} marks={currentDay.marks} />
             {currentDay.openArrival && (
               <Card variant="row" onPress={() => setReportedArrival(currentDay.openArrival)}>

@@ -2,12 +2,13 @@ import { calculateRunningTotals, getWeekRange, getWorkDay, listDates, type WorkD
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { WarningIcon } from '../../components/icons';
 import { ScalePressable } from '../../components/ScalePressable';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../data/useFormatters';
 import { useNow } from '../../data/useNow';
-import { createStylesHook } from '../../theme/theme';
+import { createStylesHook, useTheme } from '../../theme/theme';
 
 const MAX_BAR_HEIGHT = 54;
 const MIN_BAR_HEIGHT = 4;
@@ -21,16 +22,19 @@ interface WeekChartProps {
   onDatePress: (date: string) => void;
 }
 
-/** A filled bar is time worked; an outlined one is a planned shift with none. */
+/** A filled bar is time worked; an outlined one is a planned shift with none. An icon flags a missing departure. */
 export function WeekChart({ title, selectedDay, days, onDatePress }: WeekChartProps): ReactNode {
   const { formatDate, formatDuration } = useFormatters();
   const styles = useStyles();
+  const { colors } = useTheme();
   const nowMs = useNow();
 
   const bars = listDates(getWeekRange(selectedDay.date)).map((date) => {
     const day = getWorkDay(days, selectedDay.employeeId, date);
     const { workedMinutes } = calculateRunningTotals(day, nowMs);
-    return { date, workedMinutes, barMinutes: workedMinutes || (day.shift?.standardMinutes ?? 0) };
+    const isIncomplete = day.hasIncompleteArrival && workedMinutes === 0;
+    const plannedMinutes = isIncomplete ? 0 : (day.shift?.standardMinutes ?? 0);
+    return { date, workedMinutes, isIncomplete, barMinutes: workedMinutes || plannedMinutes };
   });
   const totalMinutes = bars.reduce((sum, bar) => sum + bar.workedMinutes, 0);
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...bars.map((bar) => bar.barMinutes));
@@ -39,7 +43,7 @@ export function WeekChart({ title, selectedDay, days, onDatePress }: WeekChartPr
     <>
       <SectionTitle>{`${title} · ${formatDuration(totalMinutes)}`}</SectionTitle>
       <Card style={styles.chart}>
-        {bars.map(({ date, workedMinutes, barMinutes }) => {
+        {bars.map(({ date, workedMinutes, isIncomplete, barMinutes }) => {
           const isSelected = date === selectedDay.date;
           return (
             <ScalePressable
@@ -50,6 +54,7 @@ export function WeekChart({ title, selectedDay, days, onDatePress }: WeekChartPr
               style={styles.column}
             >
               <View style={styles.barArea}>
+                {isIncomplete && <WarningIcon size={20} color={colors.tones.warning.foreground} variant="Bold" />}
                 <View
                   style={[
                     styles.bar,
@@ -73,7 +78,7 @@ export function WeekChart({ title, selectedDay, days, onDatePress }: WeekChartPr
 const useStyles = createStylesHook(({ colors }) => ({
   chart: { flexDirection: 'row', gap: 0, paddingHorizontal: 8, paddingVertical: 14 },
   column: { flex: 1, alignItems: 'center', gap: 4 },
-  barArea: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
+  barArea: { height: MAX_BAR_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
   bar: { width: 26, borderRadius: 7, backgroundColor: colors.surfaceVariant },
   workedBar: { backgroundColor: colors.tones.accent.background },
   selectedBar: { backgroundColor: colors.brand },

@@ -292,6 +292,12 @@ export const timeErrorMessages = {
     kk: 'Белгі болашақ уақытта бола алмайды',
     zh: '打卡时间不能晚于现在',
   },
+  mark_unchanged: {
+    en: 'The mark already has this time. Choose the correct one.',
+    ru: 'У отметки уже это время. Выберите верное.',
+    kk: 'Белгіде осы уақыт тұр. Дұрыс уақытты таңдаңыз.',
+    zh: '时间没有改动，请选择正确的时间。',
+  },
   mark_out_of_order: {
     en: 'That time conflicts with another mark. Check the date and time.',
     ru: 'Это время пересекается с другой отметкой. Проверьте дату и время.',

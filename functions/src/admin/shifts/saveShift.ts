@@ -8,6 +8,7 @@ import {
 } from '@kezek/domain';
 import { getOptionalDocument } from '../../database/documents';
 import type { CommandContext } from '../../pipeline/context';
+import { updateArrivalDeadline } from '../../time/updateArrivalDeadline';
 import { getActiveEmployee } from '../employees/accountChecks';
 import { assertModuleEnabled } from '../records/recordChecks';
 
@@ -29,5 +30,6 @@ export async function saveShift(context: CommandContext, input: ParsedInput<'sav
     throw new CommandError('shifts_overlap', `Shift ${shift.id} overlaps the shift of an adjacent date.`);
   }
 
+  await updateArrivalDeadline(context, shift);
   transaction.set(collections.shifts.doc(shift.id), shift);
 }
