@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@kezek/domain';
+import { DAY_MS, HOUR_MS } from '@kezek/domain';
 import { waitFor } from '@testing-library/react-native';
 import { createEveningClock } from '../support/createEveningClock';
 import { createPassFixture } from '../support/createPassFixture';
@@ -49,6 +49,18 @@ test('records the exit of a visitor whose pass expired while they were inside', 
   expect(await phone.screen.findByText('Last visit')).toBeOnTheScreen();
 });
 
+test('names the day once for a period within it, and both days across midnight', async () => {
+  const { timezone, getTodayInstant } = createEveningClock();
+  const getYesterdayInstant = (timeOfDay) => getTodayInstant(timeOfDay) - DAY_MS;
+  const entries = [{ in: getYesterdayInstant('18:13'), out: getYesterdayInstant('19:41') }];
+  const validity = { validFrom: getYesterdayInstant('18:00'), validTo: getTodayInstant('10:00') };
+
+  const phone = await scanPass((await createPassFixture({ ...validity, entries }, { timezone })).guard);
+
+  expect(await phone.screen.findByText('Yesterday, 18:13–19:41')).toBeOnTheScreen();
+  expect(phone.screen.getByText('Yesterday, 18:00 – Today, 10:00')).toBeOnTheScreen();
+});
+
 test('changes the verdict to Valid when a visit opened from Home is approved', async () => {
   const phone = await launchApp((await createPassFixture({ status: 'pending' })).guard);
   await phone.pressControl(/Visit to approve/);
@@ -82,7 +94,7 @@ test('withdraws a Valid verdict when the pass is revoked', async () => {
   await phone.pressControl('More actions');
   await phone.pressControl('Revoke the pass');
   await phone.fillField('Reason', 'Meeting cancelled');
-  await phone.pressControl('Refuse the visit');
+  await phone.pressControl('Revoke the pass');
 
   expect(await phone.screen.findByText('Visit refused')).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ interface PassCardProps {
 
 export const PassCard = memo(function PassCard({ pass, isExpired, onRefusePress }: PassCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatValidity, formatVisit } = usePassFormatters();
+  const { formatPeriod, formatPresence } = usePassFormatters();
   const navigation = useNavigation();
   const lastEntry = pass.entries.at(-1);
 
@@ -37,12 +37,12 @@ export const PassCard = memo(function PassCard({ pass, isExpired, onRefusePress 
         onPress={() => navigation.navigate('PassCheck', { code: pass.code })}
       />
       <View style={layoutStyles.wrappingRow}>
-        {!pass.isInside && <StatusChip icon={ClockIcon} label={formatValidity(pass)} />}
+        {!pass.isInside && <StatusChip icon={ClockIcon} label={formatPeriod(pass.validFrom, pass.validTo)} />}
         {lastEntry && (
           <StatusChip
             tone={pass.isInside ? 'info' : 'neutral'}
             icon={pass.isInside ? ProfileTickIcon : LogoutIcon}
-            label={formatVisit(lastEntry)}
+            label={formatPresence(lastEntry)}
           />
         )}
         {isExpired && <StatusChip tone="danger" icon={WarningIcon} label={t('passes.reasons.expired')} />}

@@ -1,11 +1,12 @@
 import { formatAccessCode, type VisitPass } from '@kezek/domain';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '../../common/CommandButton';
 import { ConversationCard } from '../../common/conversation/ConversationCard';
 import { QueryContent } from '../../common/QueryContent';
 import { Screen } from '../../common/Screen';
+import { useReplaceScreen } from '../../common/useReplaceScreen';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +23,7 @@ import { VisitorCard } from './VisitorCard';
 export function PassCheckScreen({ route }: StaticScreenProps<{ code: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [refusedPass, setRefusedPass] = useState<VisitPass | null>(null);
   const { matchingPasses, verdictQuery } = usePassCheck(route.params.code);
@@ -50,7 +52,7 @@ export function PassCheckScreen({ route }: StaticScreenProps<{ code: string }>):
           label={t('passes.scanNext')}
           icon={ScanIcon}
           isLoading={verdictQuery.isLoading}
-          onPress={() => navigation.dispatch(StackActions.replace('PassScanner'))}
+          onPress={() => replaceScreen('PassScanner', undefined)}
         />
       </>
     );

@@ -1,17 +1,16 @@
 import { normalizeAccessCode } from '@kezek/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScannerScreen } from '../../common/scanner/ScannerScreen';
+import { useReplaceScreen } from '../../common/useReplaceScreen';
 
 export function PassScannerScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
 
   // The scanner and the verdict replace each other, so Back always leads to the lists.
   function handleCode(input: string): void {
-    const code = normalizeAccessCode(input);
-    navigation.dispatch(StackActions.replace('PassCheck', { code }));
+    replaceScreen('PassCheck', { code: normalizeAccessCode(input) });
   }
 
   return (

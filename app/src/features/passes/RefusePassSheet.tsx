@@ -13,7 +13,7 @@ export function RefusePassSheet({ pass, onClose }: { pass: VisitPass; onClose: (
       fieldLabel={t('passes.refusal.reason')}
       maxLength={MAX_NOTE_LENGTH}
       suggestions={[t('passes.refusal.notConfirmed'), t('passes.refusal.noDocument')]}
-      submitLabel={t('passes.refusal.submit')}
+      submitLabel={t(pass.status === 'approved' ? 'passes.revoke' : 'passes.refusal.submit')}
       isDestructive
       command="refusePass"
       buildInput={(reason) => ({ passId: pass.id, reason })}

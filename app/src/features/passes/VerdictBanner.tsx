@@ -17,7 +17,7 @@ interface VerdictBannerProps {
 
 export function VerdictBanner({ verdictQuery, pass }: VerdictBannerProps): ReactNode {
   const { t } = useTranslation();
-  const { formatVerdictDetail, formatVisit } = usePassFormatters();
+  const { formatVerdictDetail, formatPresence } = usePassFormatters();
   const offlineReason = useOfflineReason();
   const { data: verdict, error } = verdictQuery;
 
@@ -44,7 +44,7 @@ export function VerdictBanner({ verdictQuery, pass }: VerdictBannerProps): React
     );
   }
   if (lastEntry?.out === null) {
-    const reason = formatVisit(lastEntry);
+    const reason = formatPresence(lastEntry);
     return (
       <VerdictPanel tone="info" icon={ProfileTickIcon} title={t('passes.valid')} reason={reason} detail={detail} />
     );

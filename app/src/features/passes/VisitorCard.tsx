@@ -20,14 +20,14 @@ const PHOTO_SIZE = 84;
 export function VisitorCard({ pass }: { pass: VisitPass }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { formatValidity, formatVisit } = usePassFormatters();
+  const { formatPeriod } = usePassFormatters();
   const { callPhoneNumber } = useOpenContact();
   const { visitorPhone } = pass;
   const lastEntry = pass.entries.at(-1);
   const details = [
     { label: t('passes.hostName'), value: pass.hostName },
-    { label: t('passes.validity'), value: formatValidity(pass) },
-    { label: t('passes.lastVisit'), value: lastEntry && !pass.isInside ? formatVisit(lastEntry) : null },
+    { label: t('passes.validity'), value: formatPeriod(pass.validFrom, pass.validTo) },
+    { label: t('passes.lastVisit'), value: lastEntry?.out ? formatPeriod(lastEntry.in, lastEntry.out) : null },
     { label: t('passes.enteredAt'), value: lastEntry && pass.isInside ? formatDateTime(lastEntry.in) : null },
     { label: t(pass.status === 'refused' ? 'passes.refusedBy' : 'passes.approvedBy'), value: pass.decidedByName },
   ];

@@ -39,7 +39,7 @@ export function WalkInPassScreen(): ReactNode {
   function handleSuccess(): void {
     isSavedRef.current = true;
     deleteLocalPhotos(photoIds);
-    navigation.navigate('Passes', { tab: 'inside' }, { pop: true });
+    if (navigation.isFocused()) navigation.navigate('Passes', { tab: 'inside' }, { pop: true });
   }
 
   function handleError(error: CommandError): void {

@@ -107,12 +107,7 @@ export const passMessages = {
     kk: '{{time}} бастап іште',
     zh: '{{time}} 起在内',
   },
-  visitTimes: {
-    en: 'In {{entry}} · out {{exit}}',
-    ru: 'Вход {{entry}} · выход {{exit}}',
-    kk: 'Кірді {{entry}} · шықты {{exit}}',
-    zh: '{{entry}} 进 · {{exit}} 出',
-  },
+  leftAt: { en: 'Left {{time}}', ru: 'Выход: {{time}}', kk: 'Шықты: {{time}}', zh: '{{time}} 离开' },
   callVisitor: { en: 'Call the visitor', ru: 'Позвонить посетителю', kk: 'Келушіге қоңырау шалу', zh: '致电访客' },
   approve: { en: 'Approve', ru: 'Одобрить', kk: 'Мақұлдау', zh: '批准' },
   refuse: { en: 'Refuse', ru: 'Отклонить', kk: 'Қабылдамау', zh: '拒绝' },
