@@ -158,20 +158,22 @@ async function buildSeededOrder(
   );
 }
 
-function buildOccupiedTables({ staff, getPastInstant }: SeedContext, tables: Table[]): Table[] {
+function buildOccupiedTables(tables: Table[], allOrders: Order[]): Table[] {
   return tables.flatMap((table) => {
-    const orders = SEEDED_ORDERS.filter(({ label }) => label === table.label);
+    const orders = allOrders.filter(({ tableId }) => tableId === table.id);
     const [firstOrder] = orders;
     if (!firstOrder) return [];
 
     const tableSession = {
       id: `session-${table.label}`,
-      startedAt: getPastInstant(firstOrder.minutesAgo),
-      guestAllergy: firstOrder.guestAllergy ?? null,
+      startedAt: firstOrder.createdAt,
+      guestAllergy: firstOrder.guestAllergy,
       openBillId: null,
-      lineCount: orders.flatMap(({ lines }) => lines).length,
+      mergedTableIds: [],
+      orderIds: orders.map(({ id }) => id),
+      lineCount: orders.flatMap(({ items }) => items).length,
     };
-    return [{ ...table, waiterId: staff[firstOrder.waiter].id, tableSession }];
+    return [{ ...table, waiterId: firstOrder.waiterId, tableSession }];
   });
 }
 
@@ -190,7 +192,7 @@ export async function seedOrders(seedContext: SeedContext): Promise<void> {
 
   await Promise.all([
     business.setDocuments('orders', orders),
-    business.setDocuments('tables', buildOccupiedTables(seedContext, tables)),
+    business.setDocuments('tables', buildOccupiedTables(tables, orders)),
     ...['syrne', 'shubat'].map((dishId) =>
       business.collections.dishes
         .doc(dishId)

@@ -7,14 +7,24 @@ async function listOrderedDishes(business) {
   return orders.sort((first, second) => first.number - second.number).map(({ items }) => formatOrderItems(items));
 }
 
-/** The request reaches the server, and its reply does not reach the phone. */
-async function pressAndDropReply(phone, controlName) {
+/** No reply reaches the phone. The request reaches the server, unless `proxyMode` is `reset`. */
+async function pressAndDropReply(phone, controlName, proxyMode = 'dropReplies') {
   await phone.findControl(controlName);
-  phone.proxies.functions.setMode('dropReplies');
+  phone.proxies.functions.setMode(proxyMode);
   await phone.pressControl(controlName);
   await phone.screen.findByText(/^No connection ·/);
   await phone.screen.findByText('The order may not have arrived');
   phone.proxies.functions.setMode('forward');
+}
+
+/** The waiter has drafted a soup for table 4, and its guests then pay for their tea. */
+async function createStaleDraftFixture() {
+  const { business, waiter, sendOrder, payTable } = await createRestaurantFixture();
+  await sendOrder('table-4', { tea: 1 });
+  const phone = await openOrderEditor(waiter, '4');
+  await phone.pressControl('Soup');
+  await payTable('table-4');
+  return { business, phone };
 }
 
 async function restartAndOpenTable(phone) {
@@ -116,6 +126,58 @@ test('settles the first order before a dish that is added after a lost reply', a
   expect(await listOrderedDishes(business)).toEqual(['1× Soup', '1× Tea']);
 });
 
+test('creates one order when a Retry after a lost reply fails authorization', async () => {
+  const { business, waiter } = await createRestaurantFixture();
+  const employeeRef = business.collections.employees.doc(waiter.id);
+  const phone = await openOrderEditor(waiter, '4');
+  await phone.pressControl('Soup');
+  await pressAndDropReply(phone, 'Send');
+  await phone.findControl('Retry');
+  phone.proxies.firestore.setMode('blackhole');
+  await employeeRef.update({ roles: [] });
+  await phone.pressControl('Retry');
+  await phone.screen.findByText('Your role does not allow this');
+  await employeeRef.update({ roles: ['waiter'] });
+  phone.proxies.firestore.setMode('forward');
+
+  await phone.pressControl(/^(Retry|Send)$/);
+
+  await phone.screen.findByText('Sent to the kitchen');
+  expect(await listOrderedDishes(business)).toEqual(['1× Soup']);
+});
+
+test('does not deliver a Send that never arrived to the next guests', async () => {
+  const { business, waiter, sendOrder, payTable } = await createRestaurantFixture();
+  const phone = await openOrderEditor(waiter, '4');
+  await phone.pressControl('Soup');
+  await pressAndDropReply(phone, 'Send', 'reset');
+  await sendOrder('table-4', { tea: 1 });
+  await payTable('table-4');
+
+  await phone.pressControl('Retry');
+
+  await phone.screen.findByText('Not sent: the table was freed after you started this order');
+  expect(await listOrderedDishes(business)).toEqual(['1× Tea']);
+});
+
+test("leaves the earlier guests' unsent order out of the next guests' order", async () => {
+  const { business, phone } = await createStaleDraftFixture();
+
+  for (const name of ['Start again', 'Lagman', 'Send']) await phone.pressControl(name);
+
+  await phone.screen.findByText('Sent to the kitchen');
+  expect(await listOrderedDishes(business)).toEqual(['1× Tea', '1× Lagman']);
+});
+
+test('sends an order drafted before a prepayment once the waiter keeps it', async () => {
+  const { business, phone } = await createStaleDraftFixture();
+
+  for (const name of ['Keep', 'Send']) await phone.pressControl(name);
+
+  await phone.screen.findByText('Sent to the kitchen');
+  expect(await listOrderedDishes(business)).toEqual(['1× Tea', '1× Soup']);
+});
+
 test('keeps the draft editable when the server refuses it', async () => {
   const { business, waiter } = await createRestaurantFixture();
   const phone = await openOrderEditor(waiter, '4');
@@ -143,4 +205,40 @@ test('flags a dish stopped before its QR order is confirmed, and confirms once i
 
   await phone.screen.findByText('Sent to the kitchen');
   expect(await business.listDocuments('orders')).toMatchObject([{ status: 'sent', items: [{ name: 'Tea', qty: 2 }] }]);
+});
+
+test('keeps an allergy added to a QR order when the waiter leaves the editor before confirming', async () => {
+  const { business, waiter, placeGuestOrder } = await createRestaurantFixture();
+  await placeGuestOrder('table-4', { soup: 1 });
+  const phone = await openTable(waiter, '4');
+  await phone.pressControl('Edit');
+  await phone.fillField('Guest allergy', 'nuts');
+
+  await phone.pressControl('Back');
+  await phone.screen.findByText('Finish your changes');
+  for (const name of ['Unsent changes to order 1', 'Confirm']) await phone.pressControl(name);
+
+  await phone.screen.findByText('Sent to the kitchen');
+  expect(await business.listDocuments('orders')).toMatchObject([{ status: 'sent', guestAllergy: 'nuts' }]);
+});
+
+test('confirms a QR order from its table after the editor is left unchanged', async () => {
+  const { waiter, placeGuestOrder } = await createRestaurantFixture();
+  await placeGuestOrder('table-4', { soup: 1 });
+  const phone = await openTable(waiter, '4');
+
+  for (const name of ['Edit', 'Back', 'Confirm']) await phone.pressControl(name);
+
+  expect(await phone.screen.findByText('Sent to the kitchen')).toBeOnTheScreen();
+});
+
+test('disables Confirm in the editor once a colleague has answered the QR order', async () => {
+  const { waiter, secondWaiter, placeGuestOrder } = await createRestaurantFixture();
+  const order = await placeGuestOrder('table-4', { soup: 1 });
+  const phone = await openTable(waiter, '4');
+  await phone.pressControl('Edit');
+
+  await secondWaiter.executeCommand('confirmOrder', { orderId: order.id });
+
+  expect(await phone.screen.findByText('A colleague has answered it')).toBeDisabled();
 });

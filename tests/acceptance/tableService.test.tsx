@@ -30,7 +30,8 @@ test("lists a colleague's QR order on Home only after it has waited a minute", a
   await sendOrder('table-2', { tea: 1 });
   await sendOrder('table-3', { tea: 1 });
   await placeGuestOrder('table-2', { soup: 1 }, {}, Date.now() - MINUTE_MS);
-  await placeGuestOrder('table-3', { soup: 1 });
+  // Dated ahead, so that it is under a minute old however slow the launch is.
+  await placeGuestOrder('table-3', { soup: 1 }, {}, Date.now() + MINUTE_MS);
 
   const { screen } = await launchApp(secondWaiter);
 
@@ -62,6 +63,53 @@ test('does not offer a cook or a colleague who has left for a handover', async (
 
   const names = await phone.screen.findAllByText(/^(Aigerim|Marat|Saule|Timur|Yerlan)$/);
   expect(names.map((name) => name.props.children)).toEqual(['Marat', 'Saule']);
+});
+
+test('hands a table over to the chosen colleague', async () => {
+  const { waiter, sendOrder } = await createRestaurantFixture();
+  await sendOrder('table-4', { soup: 1 });
+  const phone = await openTable(waiter, '4');
+
+  for (const name of ['More actions', 'Hand over the table', 'Marat']) await phone.pressControl(name);
+
+  expect(await phone.screen.findByText(/^Marat · seated/)).toBeOnTheScreen();
+});
+
+test('hands one order over and keeps the table', async () => {
+  const { waiter, sendOrder } = await createRestaurantFixture();
+  await sendOrder('table-4', { soup: 1 });
+  const phone = await openTable(waiter, '4');
+
+  for (const name of ['Actions for order 1', 'Hand over this order', 'Marat']) await phone.pressControl(name);
+
+  expect(await phone.screen.findByText(/^Sent .* Marat$/)).toBeOnTheScreen();
+  expect(await phone.screen.findByText(/^Your table/)).toBeOnTheScreen();
+});
+
+test('gives a table its own bill again when it is unmerged', async () => {
+  const { waiter, sendOrder } = await createRestaurantFixture();
+  await sendOrder('table-2', { soup: 1 });
+  await sendOrder('table-3', { lagman: 1 });
+  const phone = await openTable(waiter, '2');
+  await waiter.executeCommand('mergeTables', { tableId: 'table-3', targetTableId: 'table-2' });
+  await phone.findControl('Bill · 4 000 ₸');
+
+  for (const name of ['More actions', 'Unmerge the tables']) await phone.pressControl(name);
+
+  expect(await phone.findControl('Bill · 1 500 ₸')).toBeOnTheScreen();
+});
+
+test('frees a table that a manager closes without payment', async () => {
+  const { business, manager, sendOrder } = await createRestaurantFixture();
+  await sendOrder('table-4', { soup: 1 });
+  const phone = await openTable(manager, '4');
+
+  for (const name of ['More actions', 'Close without payment', 'Guests left', 'Close without payment']) {
+    await phone.pressControl(name);
+  }
+
+  expect(await phone.screen.findByText('Free')).toBeOnTheScreen();
+  expect(await business.listDocuments('orders')).toMatchObject([{ items: [{ voids: [{ reason: 'Guests left' }] }] }]);
 });
 
 test('shows the sent and unsent orders at the table that the guests are moved to', async () => {

@@ -35,7 +35,10 @@ test('tables and QR orders', async ({ phone }) => {
   await phone.waitForText(t('orders.editor.unavailable'));
   await phone.captureScreen('orders-qr-edit');
 
+  await phone.pressControl(t('common.remove'));
   await phone.pressControl(t('common.back'));
+  await phone.captureScreen('orders-qr-edited');
+
   await phone.disconnect();
   await phone.captureScreen('orders-table-offline');
 });
@@ -68,6 +71,17 @@ test('order editor', async ({ phone }) => {
   await phone.pressControl(t('common.send'));
   await phone.waitForText(t('orders.editor.unsettledText'));
   await phone.captureScreen('orders-editor-no-reply');
+});
+
+test("an unsent order from a table's earlier guests", async ({ phone }) => {
+  const { t } = phone;
+  const { staff } = await openTables(phone, 'waiter');
+  await pressTable(phone, '8');
+  for (const name of [t('orders.newOrder'), 'Beshbarmak', 'Koktal']) await phone.pressControl(name);
+
+  await staff.manager.executeCommand('closeTable', { tableId: 'table-8', reason: 'Guests left' });
+  await phone.waitForText(t('orders.editor.stale.text'));
+  await phone.captureScreen('orders-editor-stale');
 });
 
 test('table actions', async ({ phone }) => {

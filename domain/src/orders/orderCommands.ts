@@ -15,7 +15,11 @@ const reasonSchema = createTextSchema(MAX_ORDER_NOTE_LENGTH);
 export const orderCommands = {
   sendOrder: {
     permission: 'orders.serve',
-    input: orderContentSchema.extend({ tableId: idSchema }),
+    input: orderContentSchema.extend({
+      tableId: idSchema,
+      /** The table's `sessionIndex` when the order was drafted. The order is refused if that session has ended. */
+      sessionIndex: z.int().min(0).optional(),
+    }),
     result: orderReferenceSchema,
   },
   confirmOrder: {
@@ -51,6 +55,7 @@ export type OrderErrorCode =
   | 'order_unconfirmed'
   | 'void_needs_manager'
   | 'table_occupied'
+  | 'table_session_ended'
   | 'bill_empty'
   | 'bill_too_long'
   | 'bill_changed'

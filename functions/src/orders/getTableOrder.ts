@@ -2,7 +2,7 @@ import { CommandError, type Order } from '@kezek/domain';
 import { getRequiredDocument } from '../database/documents';
 import type { BusinessContext } from '../pipeline/context';
 
-interface TableOrder extends Order {
+export interface TableOrder extends Order {
   tableId: string;
   tableLabel: string;
 }

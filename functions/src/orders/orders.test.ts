@@ -34,6 +34,16 @@ describe('sendOrder', () => {
     });
   });
 
+  test('rejects an order drafted for a table session that has ended', async () => {
+    const { sendOrder, payTable } = await createRestaurantFixture();
+    await sendOrder('table-4', { tea: 1 }, { sessionIndex: 0 });
+    await payTable('table-4');
+
+    const result = sendOrder('table-4', { soup: 1 }, { sessionIndex: 0 });
+
+    await expect(result).rejects.toMatchObject({ code: 'table_session_ended' });
+  });
+
   test('carries an allergy over to later orders of the table session', async () => {
     const { sendOrder } = await createRestaurantFixture();
     await sendOrder('table-4', { tea: 1 }, { guestAllergy: 'nuts' });

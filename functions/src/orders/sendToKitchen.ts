@@ -35,6 +35,7 @@ export function sendToKitchen(
     tableSession: {
       ...session,
       guestAllergy: combineAllergyNotes([session.guestAllergy, order.guestAllergy]),
+      orderIds: [...session.orderIds, order.id],
       lineCount: session.lineCount + order.items.length,
     },
   });

@@ -236,6 +236,24 @@ export const orderMessages = {
     review: { en: 'Review', ru: 'Открыть', kk: 'Қарау', zh: '查看' },
     confirm: { en: 'Confirm', ru: 'Принять', kk: 'Растау', zh: '确认' },
     reject: { en: 'Reject', ru: 'Отклонить', kk: 'Қабылдамау', zh: '拒绝' },
+    unsentChanges: {
+      en: 'Unsent changes to order {{number}}',
+      ru: 'Правки заказа {{number}} не отправлены',
+      kk: 'Тапсырыс {{number}}: өзгеріс жіберілмеген',
+      zh: '订单 {{number}} 的修改尚未发送',
+    },
+    finishChanges: {
+      en: 'Finish your changes',
+      ru: 'Завершите правку',
+      kk: 'Өзгерісті аяқтаңыз',
+      zh: '请先完成修改',
+    },
+    alreadyAnswered: {
+      en: 'A colleague has answered it',
+      ru: 'Коллега уже ответил',
+      kk: 'Әріптес жауап беріп қойды',
+      zh: '同事已处理',
+    },
     rejectTitle: {
       en: 'Reject order {{number}}?',
       ru: 'Отклонить заказ {{number}}?',
@@ -262,7 +280,7 @@ export const orderMessages = {
       en: 'Mark ready dishes served',
       ru: 'Готовые блюда поданы',
       kk: 'Дайын тағамдар берілді',
-      zh: '已出菜菜品全部上菜',
+      zh: '将已出菜品标为已上菜',
     },
     item: { en: 'Mark served', ru: 'Отметить поданным', kk: 'Берілді деп белгілеу', zh: '标记已上菜' },
     success: {
@@ -356,7 +374,7 @@ export const orderMessages = {
     unsettledTitle: {
       en: 'The order may not have arrived',
       ru: 'Заказ мог не дойти',
-      kk: 'Тапсырыс жетпеуі мүмкін',
+      kk: 'Тапсырыс жетпеген болуы мүмкін',
       zh: '订单可能未送达',
     },
     unsettledText: {
@@ -364,6 +382,22 @@ export const orderMessages = {
       ru: 'Нажмите «Повторить»: дубля не будет. Новые блюда пойдут следующим заказом.',
       kk: '«Қайталау» басыңыз: екі рет кетпейді. Жаңа тағамдар келесі тапсырысқа кіреді.',
       zh: '请点“重试”，不会重复下单。现在添加的菜品将归入下一单。',
+    },
+    stale: {
+      title: {
+        en: 'Unsent order of earlier guests',
+        ru: 'Черновик прошлых гостей',
+        kk: 'Алдыңғы қонақтардың жіберілмеген тапсырысы',
+        zh: '上一批客人未发送的订单',
+      },
+      text: {
+        en: 'The table was freed after you started it. Keep it only if the same guests are still there.',
+        ru: 'Стол с тех пор освободили. Оставьте заказ, только если за столом те же гости.',
+        kk: 'Содан бері үстел босатылды. Сол қонақтар отырса ғана қалдырыңыз.',
+        zh: '该桌此后已清台。仅在仍是同一批客人时保留。',
+      },
+      keep: { en: 'Keep', ru: 'Оставить', kk: 'Қалдыру', zh: '保留' },
+      discard: { en: 'Start again', ru: 'Начать заново', kk: 'Қайта бастау', zh: '重新点单' },
     },
     nextOrder: { en: 'Next order', ru: 'Следующий заказ', kk: 'Келесі тапсырыс', zh: '下一单' },
     firstOrderSent: {
@@ -486,6 +520,12 @@ export const orderErrorMessages = {
     ru: 'За этим столом гости',
     kk: 'Бұл үстелде қонақтар бар',
     zh: '该桌已有客人',
+  },
+  table_session_ended: {
+    en: 'Not sent: the table was freed after you started this order',
+    ru: 'Не отправлено: стол освободили после начала этого заказа',
+    kk: 'Жіберілмеді: тапсырыс басталған соң үстел босатылды',
+    zh: '未发送：开始点单后，该桌已清台',
   },
   bill_empty: {
     en: 'There is nothing to pay',

@@ -49,6 +49,28 @@ test('rejects payment while a QR order is unconfirmed', async () => {
   await expect(waiter.executeCommand('payBill', payment)).rejects.toMatchObject({ code: 'order_unconfirmed' });
 });
 
+test.each([
+  ['confirmOrder', 450_000],
+  ['rejectOrder', 400_000],
+])('accepts payment once %s has settled the QR order', async (commandName, expectedTotal) => {
+  const { waiter, placeGuestOrder, payTable } = await createOpenBillFixture();
+  const guestOrder = await placeGuestOrder('table-4', { tea: 1 });
+
+  await waiter.executeCommand(commandName, { orderId: guestOrder.id });
+
+  expect(await payTable('table-4')).toMatchObject({ status: 'paid', total: expectedTotal });
+});
+
+test('bills an order that is sent at the same time as the payment exactly once', async () => {
+  const { business, secondWaiter, sendOrder, payTable, payment } = await createOpenBillFixture();
+
+  await Promise.allSettled([secondWaiter.executeCommand('payBill', payment), sendOrder('table-4', { tea: 1 })]);
+  await payTable('table-4');
+
+  const paidLines = (await business.listDocuments('bills')).flatMap(({ lines }) => lines);
+  expect(paidLines.map(({ name }) => name).sort()).toEqual(['Lagman', 'Soup', 'Tea']);
+});
+
 test('accepts one payment when card and cash are sent at once', async () => {
   const { business, waiter, secondWaiter, payment } = await createOpenBillFixture();
 

@@ -1,10 +1,11 @@
-import type { Order, OrderItem, ParsedInput } from '@kezek/domain';
+import type { Order, OrderItem, ParsedInput, TableGroup } from '@kezek/domain';
 import { listStaffWithPermission } from '../../common/notifications';
 import type { CommandContext } from '../../pipeline/context';
 import { buildOrderItems } from '../buildOrderItems';
-import { getTableOrder } from '../getTableOrder';
+import { getTableOrder, type TableOrder } from '../getTableOrder';
 import { sendToKitchen } from '../sendToKitchen';
 import { loadTableGroup } from '../tables/loadTableGroup';
+import { removeUnconfirmedOrderId } from '../tables/unconfirmedOrderIds';
 import { assertUnconfirmed } from './assertUnconfirmed';
 
 /** A dish that the guest ordered keeps the price that they saw. */
@@ -13,20 +14,31 @@ function restoreOrderedPrices(items: OrderItem[], order: Order): OrderItem[] {
   return items.map((item) => ({ ...item, price: pricesByDishId.get(item.dishId) ?? item.price }));
 }
 
-export async function confirmOrder(context: CommandContext, input: ParsedInput<'confirmOrder'>): Promise<void> {
-  const [order, kitchenStaff] = await Promise.all([
-    getTableOrder(context, input.orderId),
-    listStaffWithPermission(context, 'orders.cook'),
-  ]);
+/** Loads the order, with the waiter's edits applied, and its table group. */
+async function loadOrderToConfirm(
+  context: CommandContext,
+  { orderId, editedContent }: ParsedInput<'confirmOrder'>,
+): Promise<{ order: TableOrder; group: TableGroup }> {
+  const order = await getTableOrder(context, orderId);
   assertUnconfirmed(order);
 
   // An unedited order is checked against the menu too, because a dish may have been stopped since.
-  const { lines, guestAllergy, comment } = input.editedContent ?? { ...order, lines: order.items };
+  const { lines, guestAllergy, comment } = editedContent ?? { ...order, lines: order.items };
   const [group, menuItems] = await Promise.all([
     loadTableGroup(context, order.tableId),
     buildOrderItems(context, lines),
   ]);
-  const items = input.editedContent ? restoreOrderedPrices(menuItems, order) : order.items;
+  const items = editedContent ? restoreOrderedPrices(menuItems, order) : order.items;
 
-  sendToKitchen(context, { ...order, items, guestAllergy, comment }, group, kitchenStaff);
+  return { order: { ...order, items, guestAllergy, comment }, group };
+}
+
+export async function confirmOrder(context: CommandContext, input: ParsedInput<'confirmOrder'>): Promise<void> {
+  const [{ order, group }, kitchenStaff] = await Promise.all([
+    loadOrderToConfirm(context, input),
+    listStaffWithPermission(context, 'orders.cook'),
+  ]);
+
+  sendToKitchen(context, order, group, kitchenStaff);
+  removeUnconfirmedOrderId(context, order.tableId, order.id);
 }

@@ -1,6 +1,6 @@
 import {
   CommandError,
-  isUnconfirmedOrder,
+  listUnconfirmedOrderIds,
   MAX_UNCONFIRMED_ORDER_COUNT,
   sumQuantities,
   type GuestOrderReceipt,
@@ -12,7 +12,8 @@ import { getNextDailyNumber, saveDailyNumber } from '../../database/dailyNumbers
 import type { GuestContext } from '../../http/routes';
 import { buildOrder } from '../buildOrder';
 import { buildOrderItems } from '../buildOrderItems';
-import { getActiveTable, listOpenOrders } from '../tables/loadTableGroup';
+import { getActiveTable } from '../tables/loadTableGroup';
+import { addUnconfirmedOrderId } from '../tables/unconfirmedOrderIds';
 
 /** The order's id is unguessable, and is the token with which the guest follows it. */
 export async function createGuestOrder(
@@ -22,15 +23,14 @@ export async function createGuestOrder(
   const { tableId } = context;
   if (tableId === null) throw new CommandError('table_required', 'The guestToken does not belong to a table.');
 
-  const [table, openOrders, items, number, waiters] = await Promise.all([
+  const [table, items, number, waiters] = await Promise.all([
     getActiveTable(context, tableId),
-    listOpenOrders(context, tableId),
     buildOrderItems(context, lines),
     getNextDailyNumber(context, 'orders'),
     listStaffWithPermission(context, 'orders.serve'),
   ]);
 
-  if (openOrders.filter(isUnconfirmedOrder).length >= MAX_UNCONFIRMED_ORDER_COUNT) {
+  if (listUnconfirmedOrderIds([table]).length >= MAX_UNCONFIRMED_ORDER_COUNT) {
     throw new CommandError(
       'too_many_unconfirmed_orders',
       `Table ${tableId} already has ${MAX_UNCONFIRMED_ORDER_COUNT} unconfirmed orders.`,
@@ -45,6 +45,7 @@ export async function createGuestOrder(
     context.collections.orders.doc(id),
     buildOrder(context, { id, number, source: 'qr', tableId, tableLabel, waiterId, items, guestAllergy, comment }),
   );
+  addUnconfirmedOrderId(context, tableId, id);
   saveDailyNumber(context, 'orders', number);
   notifyStaff(
     context,

@@ -1,6 +1,7 @@
 import type { ParsedInput } from '@kezek/domain';
 import type { CommandContext } from '../../pipeline/context';
 import { getTableOrder } from '../getTableOrder';
+import { removeUnconfirmedOrderId } from '../tables/unconfirmedOrderIds';
 import { assertUnconfirmed } from './assertUnconfirmed';
 
 export async function rejectOrder(context: CommandContext, input: ParsedInput<'rejectOrder'>): Promise<void> {
@@ -13,4 +14,5 @@ export async function rejectOrder(context: CommandContext, input: ParsedInput<'r
     isOpen: false,
     waiterId: context.employee.id,
   });
+  removeUnconfirmedOrderId(context, order.tableId, order.id);
 }

@@ -13,6 +13,7 @@ import { buildItemVoid } from '../buildItemVoid';
 import { notifyStationsOfVoid } from '../notifyStations';
 import { loadGroupWithOrders } from './loadTableGroup';
 import { deleteOpenBill, endGroupSessions } from './tableSessions';
+import { clearUnconfirmedOrderIds } from './unconfirmedOrderIds';
 
 /** Closes a table without payment. Every unpaid line is voided, so the orders record who closed it and why. */
 export async function closeTable(
@@ -26,7 +27,7 @@ export async function closeTable(
 
   if (!isGroupSeated(group)) throw new CommandError('status_changed', `Table ${tableId} is already free.`);
 
-  for (const order of group.orders.filter(({ isPaid }) => !isPaid)) {
+  for (const order of group.orders.filter(({ isOpen }) => isOpen)) {
     const items = order.items.map((item) =>
       item.qty > 0 ? applyItemVoid(item, buildItemVoid(context, item.qty, reason)) : item,
     );
@@ -39,4 +40,5 @@ export async function closeTable(
   }
   deleteOpenBill(context, group);
   endGroupSessions(context, group);
+  clearUnconfirmedOrderIds(context, group);
 }

@@ -1,10 +1,19 @@
-import { CommandError, type Call, type Order, type Table, type TableGroup } from '@kezek/domain';
+import {
+  CommandError,
+  listUnconfirmedOrderIds,
+  type Call,
+  type Order,
+  type Table,
+  type TableGroup,
+} from '@kezek/domain';
 import { listOpenCalls } from '../../calls/listOpenCalls';
 import { getRequiredDocument, queryDocuments } from '../../database/documents';
+import { getDocumentsByIds } from '../../database/getDocumentsByIds';
 import type { BusinessContext } from '../../pipeline/context';
+import { listSessionOrderIds } from './tableSessions';
 
 export interface TableGroupWithOrders extends TableGroup {
-  /** Open orders, oldest first, including prepaid ones that are not served yet. */
+  /** The orders of `listUnpaidOrderIds`. */
   orders: Order[];
 }
 
@@ -15,30 +24,35 @@ export async function getActiveTable(context: BusinessContext, tableId: string):
   return table;
 }
 
-/** Loads the group that `tableId` belongs to, as its root or as a member. */
+/** Loads the group that `tableId` belongs to, as its root or as a member. A table that is not merged costs one read. */
 export async function loadTableGroup(context: BusinessContext, tableId: string): Promise<TableGroup> {
-  const [table, members] = await Promise.all([
-    getActiveTable(context, tableId),
-    queryDocuments(context.transaction, context.collections.tables.where('mergedIntoId', '==', tableId)),
-  ]);
-
+  const table = await getActiveTable(context, tableId);
   if (table.mergedIntoId) return loadTableGroup(context, table.mergedIntoId);
+
+  const memberIds = table.tableSession?.mergedTableIds ?? [];
+  const members = await getDocumentsByIds(context.transaction, context.collections.tables, memberIds);
   return { root: table, tables: [table, ...members] };
 }
 
-export function listOpenOrders(context: BusinessContext, tableId: string): Promise<Order[]> {
-  const query = context.collections.orders.where('tableId', '==', tableId).where('isOpen', '==', true);
-  return queryDocuments(context.transaction, query);
+/** The orders of the current sessions, cancelled ones included, and the unconfirmed QR orders. */
+export function listUnpaidOrderIds(tables: Table[]): string[] {
+  return [...listSessionOrderIds(tables), ...listUnconfirmedOrderIds(tables)];
 }
 
-/** Takes one round trip for a table that is not merged. */
 export async function loadGroupWithOrders(context: BusinessContext, tableId: string): Promise<TableGroupWithOrders> {
-  const [group, ownOrders] = await Promise.all([loadTableGroup(context, tableId), listOpenOrders(context, tableId)]);
-  const otherTables = group.tables.filter((table) => table.id !== tableId);
-  const otherOrders = await Promise.all(otherTables.map((table) => listOpenOrders(context, table.id)));
-  const orders = [...ownOrders, ...otherOrders.flat()].sort((first, second) => first.createdAt - second.createdAt);
+  const { transaction, collections } = context;
+  const group = await loadTableGroup(context, tableId);
+  return {
+    ...group,
+    orders: await getDocumentsByIds(transaction, collections.orders, listUnpaidOrderIds(group.tables)),
+  };
+}
 
-  return { ...group, orders };
+/** Includes prepaid orders that are not served yet, which belong to no current session. */
+export function listGroupOpenOrders(context: BusinessContext, { tables }: TableGroup): Promise<Order[]> {
+  const tableIds = tables.map((table) => table.id);
+  const query = context.collections.orders.where('tableId', 'in', tableIds).where('isOpen', '==', true);
+  return queryDocuments(context.transaction, query);
 }
 
 export async function listGroupCalls(context: BusinessContext, group: TableGroup): Promise<Call[]> {

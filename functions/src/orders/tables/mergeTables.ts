@@ -26,13 +26,16 @@ export async function mergeTables(context: CommandContext, input: ParsedInput<'m
   assertAllergyLength(getGroupAllergy({ root: target.root, tables }));
   assertBillLineCount(countSessionLines(tables));
 
+  const memberIds = tables.filter((table) => table !== target.root).map((table) => table.id);
+
   deleteOpenBill(context, source);
   deleteOpenBill(context, target);
   for (const table of tables) {
+    const isRoot = table === target.root;
     context.transaction.update(context.collections.tables.doc(table.id), {
-      mergedIntoId: table === target.root ? null : target.root.id,
+      mergedIntoId: isRoot ? null : target.root.id,
       waiterId: target.root.waiterId ?? source.root.waiterId ?? context.employee.id,
-      tableSession: { ...getOrStartSession(context, table), openBillId: null },
+      tableSession: { ...getOrStartSession(context, table), openBillId: null, mergedTableIds: isRoot ? memberIds : [] },
     });
   }
 }

@@ -1,22 +1,31 @@
-import { CommandError, getGroupAllergy, isBillableOrder, isGroupSeated, type ParsedInput } from '@kezek/domain';
+import {
+  CommandError,
+  getGroupAllergy,
+  isBillableOrder,
+  isGroupSeated,
+  listUnconfirmedOrderIds,
+  type ParsedInput,
+} from '@kezek/domain';
 import type { CommandContext } from '../../pipeline/context';
-import { listGroupCalls, loadGroupWithOrders } from './loadTableGroup';
-import { countSessionLines, deleteOpenBill, endGroupSessions } from './tableSessions';
+import { listGroupCalls, listGroupOpenOrders, loadGroupWithOrders, loadTableGroup } from './loadTableGroup';
+import { countSessionLines, deleteOpenBill, endGroupSessions, listSessionOrderIds } from './tableSessions';
+import { clearUnconfirmedOrderIds } from './unconfirmedOrderIds';
 
 /** Moves the session, open orders and call of a table or group to one free table. */
 export async function moveTable(context: CommandContext, input: ParsedInput<'moveTable'>): Promise<void> {
   const { transaction, collections } = context;
   const [source, target] = await Promise.all([
-    loadGroupWithOrders(context, input.tableId),
+    loadTableGroup(context, input.tableId),
     loadGroupWithOrders(context, input.targetTableId),
   ]);
-  const [[sourceCall], [targetCall]] = await Promise.all([
+  const [orders, [sourceCall], [targetCall]] = await Promise.all([
+    listGroupOpenOrders(context, source),
     listGroupCalls(context, source),
     listGroupCalls(context, target),
   ]);
 
   if (isGroupSeated(target)) throw new CommandError('table_occupied', `Table ${input.targetTableId} is not free.`);
-  if (!source.root.tableSession && source.orders.length === 0) {
+  if (!source.root.tableSession && orders.length === 0) {
     throw new CommandError('status_changed', `Table ${input.tableId} has no tableSession and no open order.`);
   }
 
@@ -24,14 +33,21 @@ export async function moveTable(context: CommandContext, input: ParsedInput<'mov
   const tableSession = source.root.tableSession && {
     ...source.root.tableSession,
     guestAllergy: getGroupAllergy(source),
-    lineCount: countSessionLines(source.tables),
     openBillId: null,
+    mergedTableIds: [],
+    orderIds: listSessionOrderIds(source.tables),
+    lineCount: countSessionLines(source.tables),
   };
 
   deleteOpenBill(context, source);
   endGroupSessions(context, source);
-  transaction.update(collections.tables.doc(target.root.id), { waiterId: source.root.waiterId, tableSession });
-  for (const order of source.orders) {
+  clearUnconfirmedOrderIds(context, source);
+  transaction.update(collections.tables.doc(target.root.id), {
+    waiterId: source.root.waiterId,
+    tableSession,
+    unconfirmedOrderIds: listUnconfirmedOrderIds(source.tables),
+  });
+  for (const order of orders) {
     const tableSessionId = tableSession && isBillableOrder(order) ? tableSession.id : order.tableSessionId;
     transaction.update(collections.orders.doc(order.id), { ...destination, tableSessionId });
   }

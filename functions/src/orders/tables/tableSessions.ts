@@ -1,5 +1,6 @@
 import {
   CommandError,
+  getSessionIndex,
   MAX_BILL_LINE_COUNT,
   MAX_TEXT_LENGTH,
   type Table,
@@ -7,8 +8,6 @@ import {
   type TableSession,
 } from '@kezek/domain';
 import type { BusinessContext } from '../../pipeline/context';
-
-export const FREE_TABLE_FIELDS = { waiterId: null, mergedIntoId: null, tableSession: null } satisfies Partial<Table>;
 
 /** Returns the session of `table`, or a new, unsaved one if the table is free. */
 export function getOrStartSession(context: BusinessContext, table: Table): TableSession {
@@ -18,9 +17,15 @@ export function getOrStartSession(context: BusinessContext, table: Table): Table
       startedAt: context.nowMs,
       guestAllergy: null,
       openBillId: null,
+      mergedTableIds: [],
+      orderIds: [],
       lineCount: 0,
     }
   );
+}
+
+export function listSessionOrderIds(tables: Table[]): string[] {
+  return tables.flatMap((table) => table.tableSession?.orderIds ?? []);
 }
 
 export function countSessionLines(tables: Table[]): number {
@@ -51,7 +56,18 @@ export function deleteOpenBill(context: BusinessContext, { root }: TableGroup): 
   if (billId) context.transaction.delete(context.collections.bills.doc(billId));
 }
 
+export function endTableSession(context: BusinessContext, table: Table): void {
+  if (!table.tableSession) return;
+
+  context.transaction.update(context.collections.tables.doc(table.id), {
+    waiterId: null,
+    mergedIntoId: null,
+    tableSession: null,
+    sessionIndex: getSessionIndex(table) + 1,
+  });
+}
+
 /** Frees and unmerges every table of the group. */
 export function endGroupSessions(context: BusinessContext, { tables }: TableGroup): void {
-  for (const table of tables) context.transaction.update(context.collections.tables.doc(table.id), FREE_TABLE_FIELDS);
+  for (const table of tables) endTableSession(context, table);
 }

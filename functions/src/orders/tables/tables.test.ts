@@ -137,6 +137,16 @@ describe('moveTable', () => {
     expect(await business.listDocuments('calls')).toMatchObject([{ tableLabel: '5' }]);
   });
 
+  test('moves an unconfirmed QR order, which then blocks the bill of the target table', async () => {
+    const { waiter, placeGuestOrder, payTable } = await createSeatedFixture();
+    await placeGuestOrder('table-2', { tea: 1 });
+
+    await waiter.executeCommand('moveTable', { tableId: 'table-2', targetTableId: 'table-5' });
+
+    await expect(payTable('table-5')).rejects.toMatchObject({ code: 'order_unconfirmed' });
+    await expect(payTable('table-2')).rejects.toMatchObject({ code: 'bill_empty' });
+  });
+
   test.each(['sendOrder', 'placeGuestOrder'])('rejects a table that is seated by %s', async (methodName) => {
     const fixture = await createSeatedFixture();
     await fixture[methodName]('table-5', { tea: 1 });
@@ -184,6 +194,16 @@ describe('closeTable', () => {
       isOpen: false,
       items: [{ voids: [{ reason: 'Guests left', employeeName: 'Saule' }] }],
     });
+  });
+
+  test('cancels an unconfirmed QR order', async () => {
+    const { business, manager, placeGuestOrder } = await createSeatedFixture();
+    const guestOrder = await placeGuestOrder('table-2', { tea: 1 });
+
+    await manager.executeCommand('closeTable', input);
+
+    expect(await business.getDocument('orders', guestOrder.id)).toMatchObject({ status: 'cancelled' });
+    expect(await business.getDocument('tables', 'table-2')).toMatchObject({ unconfirmedOrderIds: [] });
   });
 
   test('records no revenue', async () => {

@@ -1,7 +1,7 @@
 import { CommandError, getGroupAllergy, isBillableOrder, type ParsedInput } from '@kezek/domain';
 import type { CommandContext } from '../../pipeline/context';
 import { loadGroupWithOrders } from './loadTableGroup';
-import { deleteOpenBill, FREE_TABLE_FIELDS } from './tableSessions';
+import { deleteOpenBill, endTableSession } from './tableSessions';
 
 /** Each table keeps the orders that were placed at it; one with nothing to pay becomes free. */
 export async function unmergeTables(context: CommandContext, input: ParsedInput<'unmergeTables'>): Promise<void> {
@@ -13,13 +13,16 @@ export async function unmergeTables(context: CommandContext, input: ParsedInput<
   const guestAllergy = getGroupAllergy(group);
 
   deleteOpenBill(context, group);
-  for (const { id, tableSession } of group.tables) {
-    const isOccupied = tableSession && group.orders.some((order) => order.tableId === id && isBillableOrder(order));
-    context.transaction.update(
-      context.collections.tables.doc(id),
-      isOccupied
-        ? { mergedIntoId: null, tableSession: { ...tableSession, guestAllergy, openBillId: null } }
-        : FREE_TABLE_FIELDS,
-    );
+  for (const table of group.tables) {
+    const { id, tableSession } = table;
+
+    if (tableSession && group.orders.some((order) => order.tableId === id && isBillableOrder(order))) {
+      context.transaction.update(context.collections.tables.doc(id), {
+        mergedIntoId: null,
+        tableSession: { ...tableSession, guestAllergy, openBillId: null, mergedTableIds: [] },
+      });
+    } else {
+      endTableSession(context, table);
+    }
   }
 }

@@ -7,29 +7,28 @@ import { EmptyState } from '../../../components/EmptyState';
 import { DishIcon } from '../../../components/icons';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { AllergyNotice } from '../AllergyNotice';
-import { OrderLineRow } from '../OrderLineRow';
 import { DraftLineCard } from './DraftLineCard';
 import { DraftTextField } from './DraftTextField';
 import { changeLine, type DraftLine, type OrderDraft } from './orderDraft';
-import { useChangeOrderDraft } from './useChangeOrderDraft';
+import { ReadOnlyDraftCard } from './ReadOnlyDraftCard';
+import type { DraftChanger } from './useChangeOrderDraft';
 
 interface DraftReviewProps {
-  draftId: string;
   draft: OrderDraft;
+  changeDraft: DraftChanger;
   /** From the table session's earlier orders. */
   tableAllergy: string | null;
   unavailableLines: DraftLine[];
 }
 
 /** The draft's lines with their notes, then the allergy and the comment. A submitted order is read-only. */
-export function DraftReview({ draftId, draft, tableAllergy, unavailableLines }: DraftReviewProps): ReactNode {
+export function DraftReview({ draft, changeDraft, tableAllergy, unavailableLines }: DraftReviewProps): ReactNode {
   const { t } = useTranslation();
-  const changeDraft = useChangeOrderDraft();
 
   const handleLineChange = useCallback(
     (lineId: string, changes: Partial<DraftLine>) =>
-      void changeDraft(draftId, ({ lines }) => ({ lines: changeLine(lines, lineId, changes) })),
-    [changeDraft, draftId],
+      void changeDraft(({ lines }) => ({ lines: changeLine(lines, lineId, changes) })),
+    [changeDraft],
   );
 
   const lineCards = draft.lines.map((line) => (
@@ -44,12 +43,11 @@ export function DraftReview({ draftId, draft, tableAllergy, unavailableLines }: 
   if (draft.submission) {
     return (
       <ScrollContent>
-        <Card>
-          <AllergyNotice allergy={combineAllergyNotes([tableAllergy, draft.guestAllergy.trim()])} />
-          {draft.submission.lines.map((line) => (
-            <OrderLineRow key={line.id} line={line} />
-          ))}
-        </Card>
+        <ReadOnlyDraftCard
+          lines={draft.submission.lines}
+          allergy={combineAllergyNotes([tableAllergy, draft.guestAllergy.trim()])}
+          comment={draft.comment}
+        />
         {lineCards.length > 0 && <SectionTitle>{t('orders.editor.nextOrder')}</SectionTitle>}
         {lineCards}
       </ScrollContent>
@@ -70,7 +68,7 @@ export function DraftReview({ draftId, draft, tableAllergy, unavailableLines }: 
           multiline
           maximum={MAX_ORDER_NOTE_LENGTH}
           value={draft.guestAllergy}
-          onChangeText={(guestAllergy) => void changeDraft(draftId, () => ({ guestAllergy }))}
+          onChangeText={(guestAllergy) => void changeDraft(() => ({ guestAllergy }))}
         />
         <DraftTextField
           label={t('orders.editor.comment')}
@@ -78,7 +76,7 @@ export function DraftReview({ draftId, draft, tableAllergy, unavailableLines }: 
           multiline
           maximum={MAX_NOTE_LENGTH}
           value={draft.comment}
-          onChangeText={(comment) => void changeDraft(draftId, () => ({ comment }))}
+          onChangeText={(comment) => void changeDraft(() => ({ comment }))}
         />
       </Card>
     </ScrollContent>

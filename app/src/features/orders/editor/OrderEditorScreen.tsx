@@ -1,4 +1,12 @@
-import { calculateBillTotal, getGroupAllergy, getGroupLabel, sumQuantities, type Dish } from '@kezek/domain';
+import {
+  calculateBillTotal,
+  getGroupAllergy,
+  getGroupLabel,
+  getSessionIndex,
+  isUnconfirmedOrder,
+  sumQuantities,
+  type Dish,
+} from '@kezek/domain';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,11 +30,13 @@ import { MenuList } from './MenuList';
 import {
   addPortion,
   EMPTY_ORDER_DRAFT,
+  isDraftStale,
   listDraftLines,
   ORDER_DRAFT,
   removePortion,
   type DraftTarget,
 } from './orderDraft';
+import { StaleDraftScreen } from './StaleDraftScreen';
 import { useChangeOrderDraft } from './useChangeOrderDraft';
 import { useSubmitOrderDraft } from './useSubmitOrderDraft';
 
@@ -41,20 +51,26 @@ export function OrderEditorScreen({ route }: StaticScreenProps<DraftTarget>): Re
   const [isReviewing, setIsReviewing] = useState(orderId !== undefined);
 
   const group = useTableGroup(tableId).data;
+  const table = group?.tables.find(({ id }) => id === tableId);
+  const sessionIndex = table ? getSessionIndex(table) : 0;
   const dishes = useDishes().data;
   const draftId = orderId ?? tableId;
-  const draft = useDraft(ORDER_DRAFT, draftId) ?? EMPTY_ORDER_DRAFT;
-  const changeDraft = useChangeOrderDraft();
-  const { submitDraft, sendSubmission, isSubmitting } = useSubmitOrderDraft(route.params, (hasNextDraft) => {
+  const draft = useDraft(ORDER_DRAFT, draftId) ?? { ...EMPTY_ORDER_DRAFT, sessionIndex };
+  const changeDraft = useChangeOrderDraft(draftId, sessionIndex);
+  const { submitDraft, sendSubmission, isSubmitting } = useSubmitOrderDraft(route.params, sessionIndex, handleSent);
+
+  function handleSent(hasNextDraft: boolean): void {
     showToast({ kind: 'success', message: t(hasNextDraft ? 'orders.editor.firstOrderSent' : 'orders.sent') });
     if (!navigation.isFocused()) return;
     if (hasNextDraft) navigation.navigate('OrderEditor', { tableId });
     else navigation.goBack();
-  });
+  }
 
   const tableAllergy = group ? getGroupAllergy(group) : null;
   const allLines = listDraftLines(draft);
   const isUnsettled = draft.submission !== null && !isSubmitting;
+  const isAnswered =
+    orderId && group && !group.orders.some((order) => order.id === orderId && isUnconfirmedOrder(order));
   const unavailableLines = draft.lines.filter(
     (line) => dishes && !dishes.some((dish) => dish.id === line.dishId && !dish.onStop),
   );
@@ -67,19 +83,24 @@ export function OrderEditorScreen({ route }: StaticScreenProps<DraftTarget>): Re
   const handleDishAdd = useCallback(
     (dish: Dish) => {
       device.playHaptic('selection');
-      void changeDraft(draftId, ({ lines }) => ({ lines: addPortion(lines, dish, device.generateId()) }));
+      void changeDraft(({ lines }) => ({ lines: addPortion(lines, dish, device.generateId()) }));
     },
-    [changeDraft, device, draftId],
+    [changeDraft, device],
   );
   const handleDishRemove = useCallback(
-    (dish: Dish) => void changeDraft(draftId, ({ lines }) => ({ lines: removePortion(lines, dish.id) })),
-    [changeDraft, draftId],
+    (dish: Dish) => void changeDraft(({ lines }) => ({ lines: removePortion(lines, dish.id) })),
+    [changeDraft],
   );
 
   function getDisabledReason(): string | undefined {
     if (offlineReason || draft.submission) return offlineReason;
     if (draft.lines.length === 0) return t('orders.editor.addDishFirst');
+    if (isAnswered) return t('orders.qr.alreadyAnswered');
     return unavailableLines.length > 0 ? t('orders.removeStoppedDish') : undefined;
+  }
+
+  if (!orderId && table && isDraftStale(draft, table)) {
+    return <StaleDraftScreen table={table} draft={draft} changeDraft={changeDraft} />;
   }
 
   const submitLabel = t(orderId ? 'orders.qr.confirm' : 'common.send');
@@ -117,7 +138,12 @@ export function OrderEditorScreen({ route }: StaticScreenProps<DraftTarget>): Re
       }
     >
       {isReviewing ? (
-        <DraftReview draftId={draftId} draft={draft} tableAllergy={tableAllergy} unavailableLines={unavailableLines} />
+        <DraftReview
+          draft={draft}
+          changeDraft={changeDraft}
+          tableAllergy={tableAllergy}
+          unavailableLines={unavailableLines}
+        />
       ) : (
         <MenuList draft={draft} tableAllergy={tableAllergy} onAdd={handleDishAdd} onRemove={handleDishRemove} />
       )}

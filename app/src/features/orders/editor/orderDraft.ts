@@ -1,6 +1,16 @@
-import { ALLERGENS, MAX_ORDER_LINE_QTY, sumQuantities, type Dish, type Order } from '@kezek/domain';
+import {
+  ALLERGENS,
+  combineAllergyNotes,
+  getSessionIndex,
+  MAX_ORDER_LINE_QTY,
+  sumQuantities,
+  type Dish,
+  type Order,
+  type Table,
+} from '@kezek/domain';
+import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
-import type { DraftKind } from '../../../data/drafts/DraftStore';
+import type { DraftKind, DraftsById } from '../../../data/drafts/DraftStore';
 
 /** Holds the dish's details, so that the line can be shown after the dish has left the menu. */
 const draftLineSchema = z.object({
@@ -20,6 +30,8 @@ const draftTargetSchema = z.object({
 });
 
 const orderDraftSchema = z.object({
+  /** The table session that a new order was drafted for. */
+  sessionIndex: z.number(),
   /** The editable lines. While there is a `submission`, they are the start of the next order. */
   lines: z.array(draftLineSchema),
   guestAllergy: z.string(),
@@ -37,10 +49,37 @@ export type OrderDraft = z.infer<typeof orderDraftSchema>;
 /** Keyed by the table's id for a new order, and by the order's id for an edited QR order. */
 export const ORDER_DRAFT: DraftKind<OrderDraft> = { name: 'order', schema: orderDraftSchema };
 
-export const EMPTY_ORDER_DRAFT: OrderDraft = { lines: [], guestAllergy: '', comment: '', submission: null };
+export const EMPTY_ORDER_DRAFT: OrderDraft = {
+  sessionIndex: 0,
+  lines: [],
+  guestAllergy: '',
+  comment: '',
+  submission: null,
+};
 
 export function isDraftEmpty({ lines, guestAllergy, comment, submission }: OrderDraft): boolean {
   return lines.length === 0 && !guestAllergy && !comment && !submission;
+}
+
+/** True if the table's session ended after `draft` was started. A submission is settled before it counts as stale. */
+export function isDraftStale({ sessionIndex, submission }: OrderDraft, table: Table): boolean {
+  return !submission && sessionIndex < getSessionIndex(table);
+}
+
+/** The draft of `table` for its current guests. */
+export function getCurrentDraft(drafts: DraftsById<OrderDraft>, table: Table): OrderDraft | undefined {
+  const draft = drafts[table.id];
+  return draft && !isDraftStale(draft, table) ? draft : undefined;
+}
+
+/** Adds the content of `source` to `target`. Neither may have a submission. */
+export function combineDrafts(target: OrderDraft, source: OrderDraft): OrderDraft {
+  return {
+    ...target,
+    lines: [...target.lines, ...source.lines],
+    guestAllergy: combineAllergyNotes([target.guestAllergy, source.guestAllergy]) ?? '',
+    comment: [target.comment, source.comment].filter(Boolean).join('\n'),
+  };
 }
 
 /** Submitted lines first, then the editable ones. */
@@ -50,11 +89,16 @@ export function listDraftLines({ submission, lines }: OrderDraft): DraftLine[] {
 
 export function buildDraftFromOrder(order: Order): OrderDraft {
   return {
+    ...EMPTY_ORDER_DRAFT,
     lines: order.items.map((item) => draftLineSchema.parse({ ...item, note: item.note ?? '' })),
     guestAllergy: order.guestAllergy ?? '',
     comment: order.comment ?? '',
-    submission: null,
   };
+}
+
+/** True if the waiter changed the unconfirmed `order` in the editor, or submitted it from there. */
+export function isOrderEdited(order: Order, draft: OrderDraft | undefined): boolean {
+  return draft !== undefined && hashKey([draft]) !== hashKey([buildDraftFromOrder(order)]);
 }
 
 export function countPortions(lines: DraftLine[], dishId: string): number {

@@ -9,6 +9,9 @@ import { showToast } from '../../../services/showToast';
 import { EMPTY_ORDER_DRAFT, listDraftLines, ORDER_DRAFT, type DraftTarget, type OrderDraft } from './orderDraft';
 import { useChangeOrderDraft } from './useChangeOrderDraft';
 
+/** The server raises these before it looks up the `commandId`, so an earlier attempt may still have succeeded. */
+const AUTHORIZATION_ERROR_CODES: CommandError['code'][] = ['module_disabled', 'permission_denied'];
+
 interface DraftSubmitter {
   /** Freezes the draft's lines as a submission, unless it already has one, and sends that. */
   submitDraft: () => Promise<void>;
@@ -18,16 +21,21 @@ interface DraftSubmitter {
 }
 
 /** `onSent` receives true if dishes were added while the outcome was unknown; they are now the table's next draft. */
-export function useSubmitOrderDraft(target: DraftTarget, onSent: (hasNextDraft: boolean) => void): DraftSubmitter {
+export function useSubmitOrderDraft(
+  target: DraftTarget,
+  sessionIndex: number,
+  onSent: (hasNextDraft: boolean) => void,
+): DraftSubmitter {
   const { t } = useTranslation();
   const { device } = useServices();
   const draftStore = useAccount().drafts.getStore(ORDER_DRAFT);
-  const changeDraft = useChangeOrderDraft();
   const sendOrder = useCommand('sendOrder');
   const confirmOrder = useCommand('confirmOrder');
   const [isStoring, setIsStoring] = useState(false);
   const { tableId, orderId } = target;
   const draftId = orderId ?? tableId;
+  const changeDraft = useChangeOrderDraft(draftId, sessionIndex);
+  const changeTableDraft = useChangeOrderDraft(tableId, sessionIndex);
   const getDraft = (): OrderDraft => draftStore.getState()[draftId] ?? EMPTY_ORDER_DRAFT;
 
   // A reopened editor can repeat a request that is still in flight, so a reply may find its submission settled.
@@ -37,20 +45,23 @@ export function useSubmitOrderDraft(target: DraftTarget, onSent: (hasNextDraft: 
     if (isSettled(commandId)) return;
 
     const addedLines = getDraft().lines;
-    void changeDraft(draftId, () => EMPTY_ORDER_DRAFT);
-    void changeDraft(tableId, ({ lines }) => ({ lines: [...lines, ...addedLines] }));
+    void changeDraft(() => EMPTY_ORDER_DRAFT);
+    void changeTableDraft(({ lines }) => ({ lines: [...lines, ...addedLines] }));
     onSent(addedLines.length > 0);
   }
 
   function handleError(commandId: string, error: CommandError): void {
     if (isOutcomeUnknown(error) || isSettled(commandId)) return;
 
-    void changeDraft(draftId, (draft) => ({ lines: listDraftLines(draft), submission: null }));
+    if (!AUTHORIZATION_ERROR_CODES.includes(error.code)) {
+      void changeDraft((draft) => ({ lines: listDraftLines(draft), submission: null }));
+    }
     showToast({ kind: 'error', message: formatError(t, error) });
   }
 
   function sendSubmission(): void {
-    const { submission, guestAllergy, comment } = getDraft();
+    const draft = getDraft();
+    const { submission, guestAllergy, comment } = draft;
     if (!submission) return;
 
     const { commandId } = submission;
@@ -63,13 +74,13 @@ export function useSubmitOrderDraft(target: DraftTarget, onSent: (hasNextDraft: 
     };
 
     if (orderId) confirmOrder.execute({ orderId, editedContent: content }, options);
-    else sendOrder.execute({ ...content, tableId }, options);
+    else sendOrder.execute({ ...content, tableId, sessionIndex: draft.sessionIndex }, options);
   }
 
   async function submitDraft(): Promise<void> {
     setIsStoring(true);
     // The commandId is stored before the request is made, so that a retry after a restart reuses it.
-    await changeDraft(draftId, ({ submission, lines }) =>
+    await changeDraft(({ submission, lines }) =>
       submission ? {} : { lines: [], submission: { commandId: device.generateId(), target, lines } },
     );
     setIsStoring(false);

@@ -7,21 +7,25 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { EditIcon, TrashIcon, WarningIcon } from '../../../components/icons';
 import { ListRow } from '../../../components/ListRow';
-import { useDraft, useUpdateDraft } from '../../../data/drafts/useDraft';
-import { listDraftLines, ORDER_DRAFT } from '../editor/orderDraft';
+import { useUpdateDraft } from '../../../data/drafts/useDraft';
+import { listDraftLines, ORDER_DRAFT, type DraftTarget, type OrderDraft } from '../editor/orderDraft';
 
-/** The table's unsent order, if this phone holds one. A draft whose outcome is unknown cannot be discarded. */
-export function OrderDraftRow({ tableId }: { tableId: string }): ReactNode {
+interface OrderDraftRowProps {
+  title: string;
+  draft: OrderDraft;
+  target: DraftTarget;
+}
+
+/** A draft whose outcome is unknown cannot be discarded. */
+export function OrderDraftRow({ title, draft, target }: OrderDraftRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draft = useDraft(ORDER_DRAFT, tableId);
   const updateDraft = useUpdateDraft(ORDER_DRAFT);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (!draft) return null;
 
   function handleDiscard(): void {
     setIsConfirmingDiscard(false);
-    void updateDraft(tableId, () => undefined);
+    void updateDraft(target.orderId ?? target.tableId, () => undefined);
   }
 
   return (
@@ -29,11 +33,11 @@ export function OrderDraftRow({ tableId }: { tableId: string }): ReactNode {
       <ListRow
         icon={draft.submission ? WarningIcon : EditIcon}
         tone={draft.submission ? 'warning' : 'accent'}
-        title={t(draft.submission ? 'orders.editor.unsettledTitle' : 'orders.table.unsentOrder')}
+        title={draft.submission ? t('orders.editor.unsettledTitle') : title}
         subtitle={formatOrderItems(listDraftLines(draft))}
         maxLineCount={2}
         hasChevron={draft.submission !== null}
-        onPress={() => navigation.navigate('OrderEditor', { tableId })}
+        onPress={() => navigation.navigate('OrderEditor', target)}
         trailing={
           !draft.submission && (
             <IconButton

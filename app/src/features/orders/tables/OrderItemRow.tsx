@@ -6,7 +6,7 @@ import { ForbiddenIcon, TickCircleIcon, TimerIcon, type Icon } from '../../../co
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../theme/palettes';
-import { formatAllergens } from '../formatAllergens';
+import { OrderLineDetails } from '../OrderLineDetails';
 import { OrderLineRow } from '../OrderLineRow';
 
 const STAGE_CHIPS: Record<OrderItemStage | 'voided', { tone: Tone; icon?: Icon }> = {
@@ -33,16 +33,7 @@ export function OrderItemRow({ item, isConfirmed, isStopped }: OrderItemRowProps
       line={item}
       trailing={isConfirmed ? <StatusChip label={t(`orders.stages.${stage}`)} {...STAGE_CHIPS[stage]} /> : undefined}
     >
-      {item.allergens.length > 0 && (
-        <Text variant="caption" tone="neutral">
-          {formatAllergens(t, item.allergens)}
-        </Text>
-      )}
-      {item.note !== null && (
-        <Text variant="label" tone="accent">
-          {item.note}
-        </Text>
-      )}
+      <OrderLineDetails allergens={item.allergens} note={item.note} />
       {item.voids.map(({ qty, reason, employeeName }, index) => (
         <Text key={index} variant="caption" tone="danger">
           {t('orders.void.record', { qty, reason, name: employeeName })}

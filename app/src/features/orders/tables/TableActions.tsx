@@ -4,6 +4,7 @@ import {
   hasPermission,
   isBillableOrder,
   MAX_ORDER_NOTE_LENGTH,
+  type Table,
   type TableGroupState,
 } from '@kezek/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -24,11 +25,9 @@ import {
 } from '../../../components/icons';
 import { useCommand } from '../../../data/commands/useCommand';
 import { useOfflineReason } from '../../../data/connectivity/ConnectivityProvider';
-import { useDraft } from '../../../data/drafts/useDraft';
 import { useSession } from '../../../data/session/sessionContexts';
 import { showToast } from '../../../services/showToast';
-import { EMPTY_ORDER_DRAFT, ORDER_DRAFT } from '../editor/orderDraft';
-import { useChangeOrderDraft } from '../editor/useChangeOrderDraft';
+import { useMoveOrderDrafts } from '../editor/useMoveOrderDrafts';
 import { formatTableName } from '../orderText';
 import { TablePickerSheet } from './TablePickerSheet';
 
@@ -44,8 +43,7 @@ export function TableActions({ group }: { group: TableGroupState }): ReactNode {
   const offlineReason = useOfflineReason();
   const unmergeTables = useCommand('unmergeTables');
   const releaseTable = useCommand('releaseTable');
-  const draft = useDraft(ORDER_DRAFT, group.root.id);
-  const changeDraft = useChangeOrderDraft();
+  const moveDrafts = useMoveOrderDrafts();
   const [sheet, setSheet] = useState<TableSheet | null>(null);
 
   const { id: tableId, waiterId, tableSession } = group.root;
@@ -53,16 +51,9 @@ export function TableActions({ group }: { group: TableGroupState }): ReactNode {
   const hasUnpaidOrders = group.orders.some(isBillableOrder);
   const closeSheet = (): void => setSheet(null);
 
-  /** An unsent order follows the guests. A submitted one stays, because it may only be repeated unchanged. */
-  function handleMoved(targetTableId: string): void {
-    if (draft && !draft.submission) {
-      void changeDraft(targetTableId, (target) => ({
-        ...(target.submission ? target : draft),
-        lines: [...target.lines, ...draft.lines],
-      }));
-      void changeDraft(tableId, () => EMPTY_ORDER_DRAFT);
-    }
-    navigation.navigate('TableDetail', { tableId: targetTableId });
+  function handleMoved(targetTable: Table): void {
+    moveDrafts(group.tables, targetTable);
+    if (navigation.isFocused()) navigation.navigate('TableDetail', { tableId: targetTable.id });
   }
 
   const actions: (SheetAction & { isShown: boolean })[] = [

@@ -13,7 +13,7 @@ import { useStaffName } from '../../../data/useStaffProfiles';
 import { useMarkReadWhileFocused } from '../../../data/useUnreadNotifications';
 import { formatTableName } from '../orderText';
 import { OrderCard } from './OrderCard';
-import { OrderDraftRow } from './OrderDraftRow';
+import { OrderDraftList } from './OrderDraftList';
 import { TableActions } from './TableActions';
 import { TableCallRow } from './TableCallRow';
 import { TableFooter } from './TableFooter';
@@ -59,9 +59,7 @@ export function TableDetailScreen({ route }: StaticScreenProps<{ tableId: string
             {calls.map((call) => (
               <TableCallRow key={call.id} call={call} />
             ))}
-            {tables.map((table) => (
-              <OrderDraftRow key={table.id} tableId={table.id} />
-            ))}
+            <OrderDraftList tables={tables} orders={orders} />
             {sortForDisplay(orders).map((order) => (
               <OrderCard
                 key={order.id}

@@ -1,4 +1,4 @@
-import { getGroupLabel, isGroupSeated, type TableGroupState } from '@kezek/domain';
+import { getGroupLabel, isGroupSeated, type Table, type TableGroupState } from '@kezek/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -17,7 +17,7 @@ interface TablePickerSheetProps {
   /** A merge offers every other table; a move offers only free ones. */
   action: 'merge' | 'move';
   tableId: string;
-  onSuccess?: (pickedTableId: string) => void;
+  onSuccess?: (pickedTable: Table) => void;
   /** Also called after the command succeeds. */
   onClose: () => void;
 }
@@ -31,17 +31,18 @@ export function TablePickerSheet({ action, tableId, onSuccess, onClose }: TableP
   const otherGroups = (useTableGroups().data ?? []).filter((group) => group.root.id !== tableId);
   const freeGroups = otherGroups.filter((group) => !isGroupSeated(group));
   const seatedGroups = action === 'merge' ? otherGroups.filter(isGroupSeated) : [];
+  const pickedTable = otherGroups.find((group) => group.root.id === pickedTableId)?.root;
 
-  function submitChoice(pickedId: string): void {
+  function submitChoice(table: Table): void {
     // The picked table joins this one, which stays the root and keeps its waiter.
     const input =
-      action === 'merge' ? { tableId: pickedId, targetTableId: tableId } : { tableId, targetTableId: pickedId };
+      action === 'merge' ? { tableId: table.id, targetTableId: tableId } : { tableId, targetTableId: table.id };
 
     command.execute(input, {
       onSuccess: () => {
         showToast({ kind: 'success', message: t(`orders.table.${action}.success`) });
         onClose();
-        onSuccess?.(pickedId);
+        onSuccess?.(table);
       },
     });
   }
@@ -67,8 +68,8 @@ export function TablePickerSheet({ action, tableId, onSuccess, onClose }: TableP
         <Button
           label={t(`orders.table.${action}.submit`)}
           isLoading={command.isPending}
-          disabledReason={offlineReason ?? (pickedTableId ? undefined : t('orders.table.picker.chooseTable'))}
-          onPress={() => pickedTableId && submitChoice(pickedTableId)}
+          disabledReason={offlineReason ?? (pickedTable ? undefined : t('orders.table.picker.chooseTable'))}
+          onPress={() => pickedTable && submitChoice(pickedTable)}
         />
       }
     >

@@ -19,7 +19,7 @@ import { useDrafts } from '../../../data/drafts/useDraft';
 import { combineQueries } from '../../../data/queries/combineQueries';
 import { useSession } from '../../../data/session/sessionContexts';
 import { useMarkReadWhileFocused } from '../../../data/useUnreadNotifications';
-import { ORDER_DRAFT } from '../editor/orderDraft';
+import { getCurrentDraft, ORDER_DRAFT } from '../editor/orderDraft';
 import type { SectionProps } from '../SectionProps';
 import { TableTile } from './TableTile';
 import { useTableGroups } from './useTableGroups';
@@ -44,6 +44,9 @@ export function TablesSection({ sectionSwitch, actions }: SectionProps): ReactNo
   useMarkReadWhileFocused(({ type }) => SHOWN_NOTIFICATION_TYPES.includes(type));
 
   const summaries = (groups.data ?? []).map((group) => summarizeTableGroup(group, employee.id));
+  const draftTableIds = (groups.data ?? [])
+    .filter(({ tables }) => tables.some((table) => getCurrentDraft(drafts, table)))
+    .map(({ root }) => root.id);
   const { seatedCount, tableCount } = countSeatedTables(groups.data ?? []);
   const filterOptions = TABLE_FILTERS.map((value) => ({
     value,
@@ -76,7 +79,7 @@ export function TablesSection({ sectionSwitch, actions }: SectionProps): ReactNo
         query={combineQueries([groups], () => filterTableSummaries(summaries, filter))}
         columnCount={COLUMN_COUNT}
         skeletonShape="grid"
-        renderItem={(summary) => <TableTile {...summary} hasDraft={summary.id in drafts} />}
+        renderItem={(summary) => <TableTile {...summary} hasDraft={draftTableIds.includes(summary.id)} />}
         emptyState={
           <EmptyState
             icon={filter === 'attention' ? TickCircleIcon : CategoryIcon}

@@ -9,9 +9,9 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { useCommand } from '../../../data/commands/useCommand';
 import { useOfflineReason } from '../../../data/connectivity/ConnectivityProvider';
-import { useUpdateDraft } from '../../../data/drafts/useDraft';
+import { useDraft, useUpdateDraft } from '../../../data/drafts/useDraft';
 import { showToast } from '../../../services/showToast';
-import { buildDraftFromOrder, ORDER_DRAFT } from '../editor/orderDraft';
+import { buildDraftFromOrder, isOrderEdited, ORDER_DRAFT } from '../editor/orderDraft';
 
 interface UnconfirmedOrderActionsProps {
   order: Order;
@@ -27,6 +27,12 @@ export function UnconfirmedOrderActions({ order, tableId, hasStoppedDish }: Unco
   const rejectOrder = useCommand('rejectOrder');
   const [isConfirmingRejection, setIsConfirmingRejection] = useState(false);
   const orderId = order.id;
+  const isEdited = isOrderEdited(order, useDraft(ORDER_DRAFT, orderId));
+
+  function getDisabledReason(): string | undefined {
+    if (isEdited) return t('orders.qr.finishChanges');
+    return hasStoppedDish ? t('orders.removeStoppedDish') : undefined;
+  }
 
   function handleEditPress(): void {
     void updateDraft(orderId, (draft) => draft ?? buildDraftFromOrder(order));
@@ -61,7 +67,7 @@ export function UnconfirmedOrderActions({ order, tableId, hasStoppedDish }: Unco
         label={t('orders.qr.confirm')}
         size="compact"
         style={styles.confirmButton}
-        disabledReason={hasStoppedDish ? t('orders.removeStoppedDish') : undefined}
+        disabledReason={getDisabledReason()}
         onSuccess={() => handleSettled(t('orders.sent'))}
       />
       {isConfirmingRejection && (
