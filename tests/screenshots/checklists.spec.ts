@@ -71,7 +71,13 @@ test('site analytics', async ({ phone }) => {
   await phone.page.locator('img[src^="blob:"]').waitFor();
   await phone.captureScreen('checklists-sent');
 
+  await phone.page.route('**/photos/**', (route) => route.abort());
   await phone.pressControl(t('photos.position', { number: 1, total: 1 }));
+  await phone.waitForText(t('photos.loadFailed'));
+  await phone.captureScreen('checklists-photo-error');
+
+  await phone.page.unroute('**/photos/**');
+  await phone.pressControl(t('common.retry'));
   await phone.page.getByRole('dialog').locator('img[src^="blob:"]').waitFor();
   await phone.captureScreen('checklists-photo-viewer');
 });

@@ -1,3 +1,4 @@
+import { createPosition, RESTAURANT_SITE } from '../../dev/fixtures/positions';
 import { seedDemoBusiness } from '../../dev/seed/seedDemoBusiness';
 import { siteScenario } from '../scenarios/siteScenario';
 import { test, type PreviewPhone } from '../support/PreviewPhone';
@@ -14,8 +15,10 @@ async function signInToDemoBusiness(phone: PreviewPhone, role: 'waiter' | 'inspe
 }
 
 test('site map', async ({ phone }) => {
-  const { t } = phone;
+  const { t, page } = phone;
+  const position = { ...createPosition(RESTAURANT_SITE, 25, 58), accuracy: 28 };
   await signInToDemoBusiness(phone, 'waiter');
+  await page.evaluate((reading) => window.fakes.location.setReading(reading), { position });
   await openSiteMap(phone);
   await phone.waitForText(t('sites.inside'));
   await phone.captureScreen('sites-map');
@@ -36,6 +39,29 @@ test('site map', async ({ phone }) => {
 
   await phone.disconnect();
   await phone.captureScreen('sites-offline');
+});
+
+test('sites that are not loaded yet', async ({ phone }) => {
+  await phone.page.route('**/Listen/channel*', (route, request) =>
+    request.postData()?.includes('%22sites%22') ? undefined : route.continue(),
+  );
+  await phone.signIn((await createSitesFixture([])).inspector);
+  await openSiteMap(phone);
+  await phone.captureScreen('sites-loading', { isLoading: true });
+
+  await phone.disconnect();
+  await phone.captureScreen('sites-unavailable');
+});
+
+test('sites that fail to load', async ({ phone }) => {
+  // The rules refuse a query on an unknown collection.
+  await phone.page.route('**/Listen/channel*', (route, request) =>
+    route.continue({ postData: request.postData()?.replace('%22sites%22', '%22unknown%22') }),
+  );
+  await phone.signIn((await createSitesFixture([])).inspector);
+  await openSiteMap(phone);
+  await phone.waitForText(phone.t('common.states.errorTitle'));
+  await phone.captureScreen('sites-error');
 });
 
 test('200 sites', async ({ phone }) => {
@@ -87,6 +113,14 @@ test('site editor', async ({ phone }) => {
   await phone.pressControl(t('sites.assign'));
   await page.getByRole('switch').first().click();
   await phone.captureScreen('sites-assign');
+
+  await phone.pressControl('Opening the hall');
+  await phone.pressControl(t('common.done'));
+  await phone.fillField(t('sites.editor.name'), 'Summer terrace');
+  await phone.pressControl(t('common.save'));
+  await phone.waitForText(t('sites.editor.saved'));
+  await page.getByText(t('sites.editor.saved')).waitFor({ state: 'detached' });
+  await phone.captureScreen('sites-saved');
 });
 
 test('checklist templates', async ({ phone }) => {

@@ -54,7 +54,7 @@ export const checklistMessages = {
     },
   },
   today: {
-    siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '地点地图' },
+    siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '查看地图' },
     otherSites: { en: 'Other sites', ru: 'Другие объекты', kk: 'Басқа нысандар', zh: '其他地点' },
     earlierDrafts: {
       en: 'Unsent drafts',

@@ -1,4 +1,3 @@
-import type { MapBounds } from '@kezek/domain';
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
@@ -15,8 +14,7 @@ import { GAP, GUTTER, useTheme } from '../../../../theme/theme';
 const MIN_MAP_HEIGHT = 150;
 
 interface MapScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
-  /** The map is not drawn until `bounds` is known. */
-  map: Omit<MapViewProps, 'insets' | 'bounds'> & { bounds: MapBounds | null };
+  map: Omit<MapViewProps, 'insets'>;
   /** `MapButton`s, in a row above the panel. */
   controls?: ReactNode;
   /** A `MapPanel`. */
@@ -36,7 +34,7 @@ export function MapScreen({ map, controls, children, ...headerProps }: MapScreen
 
   return (
     <View style={styles.screen}>
-      {map.bounds && <MapView {...map} bounds={map.bounds} insets={{ top, bottom }} />}
+      <MapView {...map} insets={{ top, bottom }} />
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View
           onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}

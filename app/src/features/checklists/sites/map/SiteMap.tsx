@@ -34,7 +34,7 @@ export function SiteMap({ params }: { params: { siteId?: string } | undefined })
   const sitePins = useMemo(() => createSitePins(t, sites ?? [], siteId), [t, sites, siteId]);
 
   function handleAddPress(): void {
-    navigation.navigate('SiteEditor', { center: point ?? position ?? undefined, initialBounds: bounds ?? undefined });
+    navigation.navigate('SiteEditor', { center: point ?? position ?? undefined, initialBounds: bounds });
     if (point) selection.clearSelection();
   }
 

@@ -9,7 +9,7 @@ import {
 const SITE_MARGIN_RATIO = 1.25;
 const NEIGHBOR_DISTANCE_METERS = 700;
 
-/** Central Almaty, shown when there are no sites and the phone's position is unknown. */
+/** Central Almaty, shown while no site is loaded and the phone's position is unknown. */
 export const DEFAULT_MAP_BOUNDS = calculateMapBounds([{ lat: 43.24, lng: 76.92, radiusM: 3000 }]);
 
 /** Contains `site` with a margin, and those of `neighbors` that are within NEIGHBOR_DISTANCE_METERS of it. */

@@ -13,9 +13,7 @@ interface SelectionState {
   point?: Coordinates;
 }
 
-export interface MapSelection extends Omit<SelectionState, 'bounds'> {
-  /** Null until the sites are loaded. */
-  bounds: MapBounds | null;
+export interface MapSelection extends SelectionState {
   /** Stable across renders, because every pin receives it. */
   selectSite: (siteId: string) => void;
   selectPoint: (point: Coordinates) => void;
@@ -57,7 +55,7 @@ export function useMapSelection(params: { siteId?: string } | undefined, positio
   const bounds = state?.bounds ?? allSitesBounds;
   return {
     ...state,
-    bounds: sites ? bounds : null,
+    bounds,
     selectSite: setRequestedSiteId,
     selectPoint: (point) => setState({ point, bounds: calculatePointBounds(point) }),
     clearSelection: () => setState({ bounds }),

@@ -2,9 +2,9 @@ import { MAX_REMINDER_SITE_COUNT, type Coordinates } from '@kezek/domain';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsForeground, useReconnectCount } from '../../../../data/connectivity/ConnectivityProvider';
-import { useLiveDocument } from '../../../../data/queries/useLiveQuery';
 import { useSession, useSignOutListener } from '../../../../data/session/sessionContexts';
 import { useBusinessDate } from '../../../../data/useNow';
+import { usePreferences } from '../../../../data/usePreferences';
 import { useSites } from '../../../../data/useSites';
 import type { Geofence } from '../../../../services/GeofenceService';
 import { useServices } from '../../../../services/Services';
@@ -29,10 +29,10 @@ function useForegroundPosition(isEnabled: boolean): Coordinates | null {
 /** Null while loading, so that the geofences of the app's previous run stay registered. */
 function useRequiredGeofences(): Geofence[] | null {
   const { t } = useTranslation();
-  const { business, employee } = useSession();
-  const hasPreferences = useLiveDocument('preferences', employee.id).status === 'ready';
+  const { business } = useSession();
+  const { siteRemindersOn } = usePreferences();
   const { isSwitchedOn, backgroundPermission } = useReminderAccess();
-  const isAccessKnown = hasPreferences && backgroundPermission.status !== undefined;
+  const isAccessKnown = siteRemindersOn !== undefined && backgroundPermission.status !== undefined;
   const isActive = isSwitchedOn && backgroundPermission.status === 'granted';
   const sites = useSites().data;
   const today = useBusinessDate();
