@@ -34,6 +34,30 @@ test('keeps the cart and flags a dish that sold out meanwhile', async ({ page })
   await expect(page.getByLabel('Any allergies?')).toHaveValue('Nuts');
 });
 
+test("names the cause when the table's code is replaced while the cart is open", async ({ page }) => {
+  const { admin, tableId } = await openCartWithPlov(page);
+  await admin.executeCommand('replaceGuestCode', { tableId });
+
+  await page.getByRole('button', { name: 'Place order' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('This QR code is no longer in use.');
+});
+
+test('replaces the cart of an older tab with the order that a newer tab placed', async ({ page, context }) => {
+  await openCartWithPlov(page);
+  const newerPage = await context.newPage();
+  await newerPage.goto(page.url());
+  await newerPage.getByRole('button', { name: 'Your order' }).click();
+  await newerPage.getByRole('button', { name: 'Place order' }).click();
+  await expect(newerPage.getByRole('article', { name: 'Order 1' })).toBeVisible();
+
+  // Playwright keeps every tab visible, so switching tabs fires no event.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByRole('article', { name: 'Order 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Place order' })).toHaveCount(0);
+});
+
 test("the business's own code shows only the call button, and follows the call", async ({ page }) => {
   const { business, admin } = await createOneDishFixture();
   await openGuestPage(page, await business.createGuestPath(null));

@@ -1,4 +1,4 @@
-import { CommandError } from '@kezek/domain';
+import { CommandError, isOutcomeUnknown } from '@kezek/domain';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -23,6 +23,11 @@ async function sendRequest<Result>(path: string, options: RequestInit): Promise<
   } catch (error) {
     throw error instanceof CommandError ? error : new CommandError('no_connection', `No API response for ${path}.`);
   }
+}
+
+/** True if repeating the request cannot succeed. For a guest, `unauthenticated` means that the code was revoked. */
+export function isRefusal(error: Error | null): boolean {
+  return error instanceof CommandError && (error.code === 'unauthenticated' || !isOutcomeUnknown(error));
 }
 
 export function fetchFromApi<Result>(path: string): Promise<Result> {

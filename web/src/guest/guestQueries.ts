@@ -1,6 +1,6 @@
 import type { GuestMenu, GuestOrderProgress, GuestPage } from '@kezek/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchFromApi } from './guestApi';
+import { fetchFromApi, isRefusal } from './guestApi';
 
 const POLL_INTERVAL_MS = 5000;
 const MENU_STALE_TIME_MS = 60_000;
@@ -13,7 +13,7 @@ export function useGuestPage(): UseQueryResult<GuestPage> {
   return useQuery({
     queryKey: PAGE_QUERY_KEY,
     queryFn: () => fetchFromApi<GuestPage>('/page'),
-    refetchInterval: ({ state }) => (state.data?.callStatus ? POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) => (state.data?.callStatus && !isRefusal(state.error) ? POLL_INTERVAL_MS : false),
   });
 }
 
@@ -25,12 +25,12 @@ export function useGuestMenu(): UseQueryResult<GuestMenu> {
   });
 }
 
-/** Polls until the order is served or cancelled. */
+/** Polls until the order is served or cancelled, or the request is refused. */
 export function useOrderProgress(orderToken: string): UseQueryResult<GuestOrderProgress> {
   return useQuery({
     queryKey: ['order', orderToken],
     queryFn: () => fetchFromApi<GuestOrderProgress>(`/orders/${orderToken}`),
-    refetchInterval: ({ state: { data } }) =>
-      data?.status === 'served' || data?.status === 'cancelled' ? false : POLL_INTERVAL_MS,
+    refetchInterval: ({ state: { data, error } }) =>
+      isRefusal(error) || data?.status === 'served' || data?.status === 'cancelled' ? false : POLL_INTERVAL_MS,
   });
 }

@@ -1,7 +1,7 @@
-import { isOutcomeUnknown, type CommandError, type GuestOrderReceipt } from '@kezek/domain';
+import type { CommandError, GuestOrderReceipt } from '@kezek/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { generateId } from '../common/generateId';
-import { postToApi } from './guestApi';
+import { isRefusal, postToApi } from './guestApi';
 import { MENU_QUERY_KEY } from './guestQueries';
 import type { VisitState } from './useVisit';
 
@@ -33,7 +33,7 @@ export function useOrderSubmission([visit, setVisit]: VisitState): UseMutationRe
       window.scrollTo({ top: 0 });
     },
     onError: (error) => {
-      if (isOutcomeUnknown(error)) return;
+      if (!isRefusal(error)) return;
 
       setVisit((current) => ({ ...current, idempotencyKey: null }));
       void queryClient.invalidateQueries({ queryKey: MENU_QUERY_KEY });

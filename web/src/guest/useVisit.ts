@@ -20,16 +20,27 @@ export interface Visit {
 
 export type VisitState = [visit: Visit, setVisit: Dispatch<SetStateAction<Visit>>];
 
-function loadVisit(): Visit {
-  const storedVisit = readStoredValue<Visit>(VISIT_STORAGE_KEY);
-
-  if (storedVisit && Date.now() - storedVisit.startedAt < VISIT_TTL_MS) return storedVisit;
+function createVisit(): Visit {
   return { startedAt: Date.now(), lines: [], guestAllergy: '', comment: '', idempotencyKey: null, orderTokens: [] };
 }
 
+function readStoredVisit(): Visit | null {
+  const visit = readStoredValue<Visit>(VISIT_STORAGE_KEY);
+  return visit && Date.now() - visit.startedAt < VISIT_TTL_MS ? visit : null;
+}
+
 export function useVisit(): VisitState {
-  const [visit, setVisit] = useState(loadVisit);
+  const [visit, setVisit] = useState(() => readStoredVisit() ?? createVisit());
 
   useEffect(() => writeStoredValue(VISIT_STORAGE_KEY, visit), [visit]);
+
+  // Each scan opens a new tab. An older tab must not offer a cart that a newer one has already sent.
+  useEffect(() => {
+    const reloadVisit = (): void => setVisit((current) => readStoredVisit() ?? current);
+
+    document.addEventListener('visibilitychange', reloadVisit);
+    return () => document.removeEventListener('visibilitychange', reloadVisit);
+  }, []);
+
   return [visit, setVisit];
 }
