@@ -50,6 +50,9 @@ test('console of a working business', async ({ adminConsole, phone }) => {
   await adminConsole.openPage('employees.title');
   await adminConsole.pressButton('common.edit', adminConsole.getRow(staff.cook.name));
   await captureDialog('employee');
+  await adminConsole.pressButton('common.edit', adminConsole.getRow(staff.waiter.name));
+  await adminConsole.toggleChip('roles.waiter');
+  await captureDialog('role-removed');
   await adminConsole.chooseAction('employees.deactivateEmployee.action', adminConsole.getRow(staff.waiter.name));
   await captureDialog('deactivate');
   await adminConsole.chooseAction('employees.resetEmployeePin.action', adminConsole.getRow(staff.cook.name));
