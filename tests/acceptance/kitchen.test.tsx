@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@kezek/domain';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { createRestaurantFixture } from '../support/orderFixtures';
 import { launchApp } from '../support/TestPhone';
@@ -19,6 +20,46 @@ describe('kitchen board', () => {
     expect(screen.getByText('Allergy: nuts')).toBeOnTheScreen();
     expect(screen.getByText('“No onion”')).toBeOnTheScreen();
     expect(screen.queryByText('1× Tea')).not.toBeOnTheScreen();
+  });
+
+  test('colours an age amber from 12 minutes and red from 20, oldest first', async () => {
+    const { business, cook, sendOrder } = await createRestaurantFixture();
+    const order = await sendOrder('table-4', { soup: 1 });
+    await business.setDocuments(
+      'orders',
+      [13, 21].map((minutes) => ({ ...order, id: `order-${minutes}`, sentAt: order.sentAt - minutes * MINUTE_MS })),
+    );
+
+    const { screen } = await openOrders(cook);
+
+    await waitFor(() => expect(screen.getAllByText(/^<?\d+ min$/)).toHaveLength(3));
+    const [oldestAge, middleAge, newestAge] = screen.getAllByText(/^<?\d+ min$/);
+    expect(oldestAge).toHaveStyle({ color: '#BE123C' });
+    expect(middleAge).toHaveStyle({ color: '#8A5A00' });
+    expect(newestAge).toHaveStyle({ color: '#6B645F' });
+  });
+
+  test("opens from Home, where only the station's dishes are counted", async () => {
+    const { business, sendOrder } = await createRestaurantFixture();
+    await sendOrder('table-4', { soup: 1, tea: 1 });
+    const phone = await launchApp(await business.addEmployee({ roles: ['waiter', 'cook'], stationId: 'bar' }));
+    await phone.screen.findByText('1 dish to start');
+
+    await phone.pressControl(/^Open/);
+
+    expect(await phone.findControl('Start: 1× Tea, Table 4')).toBeOnTheScreen();
+  });
+
+  test('plays the alert sound for an order that arrives while it is open', async () => {
+    const { cook, sendOrder } = await createRestaurantFixture();
+    await sendOrder('table-2', { lagman: 1 });
+    const phone = await openOrders(cook);
+    // The read flag shows that the notification listener has its first snapshot, which is silent.
+    await waitFor(async () => expect(await cook.listNotifications()).toMatchObject([{ read: true }]));
+
+    await sendOrder('table-4', { soup: 1 });
+
+    await waitFor(() => expect(phone.fakes.push.alertSoundCount).toBe(1));
   });
 
   test('a double tap on a New item gives Cooking, not Ready', async () => {
