@@ -31,6 +31,7 @@ test('deliveries', async ({ phone }) => {
 
   await phone.pressControl(t('common.back'));
   await phone.pressControl(/Abay Ave/);
+  await phone.waitForText(t('deliveries.amountDue'));
   await phone.pressControl(`${t('common.take')}:`);
   await phone.waitForText(t('errors.delivery_not_ready'));
   await phone.captureScreen('deliveries-no-coordinates');
