@@ -32,7 +32,7 @@ export const TicketRow = memo(function TicketRow({ ticket, actions }: TicketRowP
           {details.filter(Boolean).join(' · ')}
         </Text>
         {ticket.status === 'waiting' && assigneeName !== undefined && (
-          <Text variant="label" tone="info" numberOfLines={1}>
+          <Text variant="label" tone="info" numberOfLines={2}>
             {t('queue.reservedFor', { name: assigneeName })}
           </Text>
         )}
