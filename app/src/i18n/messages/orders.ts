@@ -239,7 +239,7 @@ export const orderMessages = {
     unsentChanges: {
       en: 'Unsent changes to order {{number}}',
       ru: 'Правки заказа {{number}} не отправлены',
-      kk: 'Тапсырыс {{number}}: өзгеріс жіберілмеген',
+      kk: 'Тапсырыс {{number}}: өзгеріс жобасы',
       zh: '订单 {{number}} 的修改尚未发送',
     },
     finishChanges: {
@@ -387,7 +387,7 @@ export const orderMessages = {
       title: {
         en: 'Unsent order of earlier guests',
         ru: 'Черновик прошлых гостей',
-        kk: 'Алдыңғы қонақтардың жіберілмеген тапсырысы',
+        kk: 'Алдыңғы қонақтан қалған',
         zh: '上一批客人未发送的订单',
       },
       text: {

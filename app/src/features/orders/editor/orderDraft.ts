@@ -73,7 +73,7 @@ export function getCurrentDraft(drafts: DraftsById<OrderDraft>, table: Table): O
 }
 
 /** Adds the content of `source` to `target`. Neither may have a submission. */
-export function combineDrafts(target: OrderDraft, source: OrderDraft): OrderDraft {
+export function mergeDrafts(target: OrderDraft, source: OrderDraft): OrderDraft {
   return {
     ...target,
     lines: [...target.lines, ...source.lines],

@@ -1,7 +1,7 @@
 import { getSessionIndex, type Table } from '@kezek/domain';
 import { useUpdateDraft } from '../../../data/drafts/useDraft';
 import { useAccount } from '../../../data/session/sessionContexts';
-import { combineDrafts, EMPTY_ORDER_DRAFT, getCurrentDraft, ORDER_DRAFT } from './orderDraft';
+import { EMPTY_ORDER_DRAFT, getCurrentDraft, mergeDrafts, ORDER_DRAFT } from './orderDraft';
 
 /** Makes unsent orders follow moved guests. A draft with a submission stays, because it may only be repeated unchanged. */
 export function useMoveOrderDrafts(): (sourceTables: Table[], targetTable: Table) => void {
@@ -16,7 +16,7 @@ export function useMoveOrderDrafts(): (sourceTables: Table[], targetTable: Table
       const target = getCurrentDraft(draftStore.getState(), targetTable) ?? { ...EMPTY_ORDER_DRAFT, sessionIndex };
       if (!source || source.submission || target.submission) continue;
 
-      void updateDraft(targetTable.id, () => combineDrafts(target, source));
+      void updateDraft(targetTable.id, () => mergeDrafts(target, source));
       void updateDraft(sourceTable.id, () => undefined);
     }
   };

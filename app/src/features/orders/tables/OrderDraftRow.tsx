@@ -35,7 +35,7 @@ export function OrderDraftRow({ title, draft, target }: OrderDraftRowProps): Rea
         tone={draft.submission ? 'warning' : 'accent'}
         title={draft.submission ? t('orders.editor.unsettledTitle') : title}
         subtitle={formatOrderItems(listDraftLines(draft))}
-        maxLineCount={2}
+        maxLineCount={3}
         hasChevron={draft.submission !== null}
         onPress={() => navigation.navigate('OrderEditor', target)}
         trailing={
