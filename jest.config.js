@@ -33,6 +33,8 @@ process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 module.exports = {
   // A Firestore connection that a test has cut keeps a 45 s retry timer after it is closed.
   forceExit: true,
+  // The workers share one emulator, which runs functions serially and locks collections across businesses.
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'server',

@@ -33,7 +33,6 @@ async function main(): Promise<void> {
   await waitOn({
     resources: [`${getHttpBaseUrl()}/api/v1/health`, PREVIEW_URL],
     timeout: STARTUP_TIMEOUT_MS,
-    proxy: false,
   });
 
   const restaurant = await seedDemoBusiness({ isCopy: false });
