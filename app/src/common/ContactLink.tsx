@@ -10,6 +10,11 @@ interface ContactLinkProps extends Contact {
   style?: StyleProp<TextStyle>;
 }
 
+/** Replaces spaces and hyphens with their non-breaking forms. */
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0').replace(/-/g, '\u2011');
+}
+
 /** A phone number or e-mail address that opens with a tap. It can be nested in a `Text`. */
 export function ContactLink({ kind, address, text, style }: ContactLinkProps): ReactNode {
   const { callPhoneNumber, writeEmail } = useOpenContact();
@@ -21,7 +26,7 @@ export function ContactLink({ kind, address, text, style }: ContactLinkProps): R
       style={[styles.link, style]}
       onPress={() => (kind === 'phone' ? callPhoneNumber(address) : writeEmail(address))}
     >
-      {text ?? (kind === 'phone' ? formatPhoneNumber(address) : address)}
+      {kind === 'phone' ? preventLineBreaks(text ?? formatPhoneNumber(address)) : (text ?? address)}
     </Text>
   );
 }
