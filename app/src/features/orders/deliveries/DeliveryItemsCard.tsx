@@ -6,10 +6,9 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { MessageIcon } from '../../../components/icons';
 import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
 import { useLiveDocument } from '../../../data/queries/useLiveQuery';
 import { AllergyNotice } from '../AllergyNotice';
-import { formatAllergens } from '../formatAllergens';
+import { OrderLineDetails } from '../OrderLineDetails';
 import { OrderLineRow } from '../OrderLineRow';
 import { DeliveryAmountRow } from './DeliveryAmountRow';
 
@@ -31,11 +30,7 @@ export function DeliveryItemsCard({ delivery }: { delivery: Delivery }): ReactNo
       {!!order.comment && <Notice tone="neutral" icon={MessageIcon} title={order.comment} />}
       {order.items.map((item) => (
         <OrderLineRow key={item.id} line={{ ...item, qty: item.qty + sumQuantities(item.voids) }}>
-          {(item.note !== null || item.allergens.length > 0) && (
-            <Text variant="caption" tone="neutral">
-              {[item.note, formatAllergens(t, item.allergens)].filter(Boolean).join(' · ')}
-            </Text>
-          )}
+          <OrderLineDetails allergens={item.allergens} note={item.note} />
         </OrderLineRow>
       ))}
       <Divider />
