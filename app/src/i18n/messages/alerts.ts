@@ -4,7 +4,7 @@ export const alertMessages = {
   title: { en: 'Alerts', ru: 'События', kk: 'Хабарлар', zh: '通知' },
   unread: { en: 'Unread', ru: 'Новые', kk: 'Оқылмаған', zh: '未读' },
   allTypes: { en: 'All types', ru: 'Все типы', kk: 'Барлық түрі', zh: '所有类型' },
-  markAllRead: { en: 'Mark all read', ru: 'Прочитать все', kk: 'Барлығын оқылды деу', zh: '全部标为已读' },
+  markAllRead: { en: 'Mark all read', ru: 'Прочитать все', kk: 'Барлығын оқылды деп белгілеу', zh: '全部标为已读' },
   searchOlder: { en: 'Search older', ru: 'Искать в более ранних', kk: 'Ертеректегілерден іздеу', zh: '搜索更早的记录' },
   showOlder: { en: 'Show older', ru: 'Показать более ранние', kk: 'Ертеректегілерді көрсету', zh: '显示更早的记录' },
   emptyTitle: { en: 'No alerts yet', ru: 'Событий пока нет', kk: 'Әзірге хабар жоқ', zh: '暂无通知' },

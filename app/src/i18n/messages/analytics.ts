@@ -40,6 +40,6 @@ export const analyticsMessages = {
     en: 'Sales appear here once a bill is paid. Try other dates.',
     ru: 'Продажи появятся после оплаты счёта. Попробуйте другие даты.',
     kk: 'Шот төленген соң сатылым осында шығады. Басқа күндерді таңдап көріңіз.',
-    zh: '账单结清后会计入这里，也可以换个日期看看。',
+    zh: '账单结清后计入这里，可换个日期查看。',
   },
 } satisfies MessageCatalog;

@@ -66,7 +66,7 @@ export const checklistMessages = {
       en: 'Checklists appear here when an inspector assigns them to a site.',
       ru: 'Чек-листы появятся здесь, когда инспектор назначит их объекту.',
       kk: 'Инспектор нысанға чек-парақ тағайындағанда, ол осында шығады.',
-      zh: '检查员为地点分配检查表后，会显示在这里。',
+      zh: '巡检员为地点分配检查表后，会显示在这里。',
     },
     emptyInspectorText: {
       en: 'Open the map to add a site and assign its checklists.',
@@ -108,7 +108,7 @@ export const checklistMessages = {
       en: 'You are {{distance}} from {{site}}',
       ru: 'До объекта «{{site}}» {{distance}}',
       kk: '«{{site}}» нысанына дейін {{distance}}',
-      zh: '您距{{site}} {{distance}}',
+      zh: '您距 {{site}} {{distance}}',
     },
     outsideText: {
       en: 'Come within {{radius}} to fill in this checklist. Your answers are kept.',
@@ -209,7 +209,7 @@ export const checklistErrorMessages = {
   },
   run_position_required: {
     en: 'Sending needs an accurate position. Try by a window or the entrance.',
-    ru: 'Для отправки нужна точная геолокация. Подойдите к окну или входу.',
+    ru: 'Для отправки нужна точная геопозиция. Подойдите к окну или входу.',
     kk: 'Жіберу үшін нақты геолокация керек. Терезеге не есікке жақындаңыз.',
     zh: '发送需要准确定位，请到窗边或门口再试。',
   },

@@ -8,7 +8,7 @@ export const deliveryMessages = {
     zh: '外送 {{number}} 号',
   },
   orderedAt: { en: 'Ordered: {{time}}', ru: 'Заказ: {{time}}', kk: 'Тапсырыс: {{time}}', zh: '{{time}} 下单' },
-  own: { en: 'Yours', ru: 'Ваша', kk: 'Сіздікі', zh: '我的' },
+  own: { en: 'Yours', ru: 'Ваша', kk: 'Сізде', zh: '您负责' },
   unclaimedCount: {
     en: '{{count}} to take',
     ru: '{{count}} без курьера',
@@ -32,7 +32,7 @@ export const deliveryMessages = {
     picked_up: { en: 'On the way', ru: 'В пути', kk: 'Жолда', zh: '配送中' },
     delivered: { en: 'Delivered', ru: 'Доставлено', kk: 'Жеткізілді', zh: '已送达' },
     failed: { en: 'Not delivered', ru: 'Не доставлено', kk: 'Жеткізілмеді', zh: '未送达' },
-    cancelled: { en: 'Cancelled', ru: 'Отменено', kk: 'Бас тартылды', zh: '已取消' },
+    cancelled: { en: 'Cancelled', ru: 'Отменено', kk: 'Жойылды', zh: '已取消' },
   },
   takeSuccess: {
     en: 'Delivery {{number}} is yours',
@@ -48,8 +48,8 @@ export const deliveryMessages = {
     kk: 'Ортақ тізімге қайтару',
     zh: '退回待接列表',
   },
-  client: { en: 'Client', ru: 'Клиент', kk: 'Клиент', zh: '顾客' },
-  callClient: { en: 'Call the client', ru: 'Позвонить клиенту', kk: 'Клиентке қоңырау шалу', zh: '致电顾客' },
+  client: { en: 'Client', ru: 'Клиент', kk: 'Клиент', zh: '客户' },
+  callClient: { en: 'Call the client', ru: 'Позвонить клиенту', kk: 'Клиентке қоңырау шалу', zh: '致电客户' },
   fitMap: {
     en: 'Show me and the address',
     ru: 'Показать меня и адрес',
@@ -69,7 +69,7 @@ export const deliveryMessages = {
       en: 'How did the client pay?',
       ru: 'Как оплатил клиент?',
       kk: 'Клиент қалай төледі?',
-      zh: '顾客如何付款？',
+      zh: '客户如何付款？',
     },
     confirm: { en: 'Finish delivery', ru: 'Завершить доставку', kk: 'Жеткізуді аяқтау', zh: '完成配送' },
     success: { en: '{{amount}} paid', ru: 'Оплачено {{amount}}', kk: '{{amount}} төленді', zh: '已收款 {{amount}}' },
@@ -84,8 +84,8 @@ export const deliveryMessages = {
     },
     reason: { en: 'Reason', ru: 'Причина', kk: 'Себебі', zh: '原因' },
     reasons: {
-      noAnswer: { en: 'No answer', ru: 'Клиент не отвечает', kk: 'Клиент жауап бермейді', zh: '联系不上顾客' },
-      refused: { en: 'Client refused', ru: 'Клиент отказался', kk: 'Клиент бас тартты', zh: '顾客拒收' },
+      noAnswer: { en: 'No answer', ru: 'Клиент не отвечает', kk: 'Клиент жауап бермейді', zh: '联系不上客户' },
+      refused: { en: 'Client refused', ru: 'Клиент отказался', kk: 'Клиент бас тартты', zh: '客户拒收' },
       wrongAddress: { en: 'Wrong address', ru: 'Неверный адрес', kk: 'Мекенжай қате', zh: '地址有误' },
     },
     confirm: {
@@ -100,7 +100,7 @@ export const deliveryMessages = {
     en: 'A delivery appears here as soon as a client orders.',
     ru: 'Доставка появится здесь, как только клиент сделает заказ.',
     kk: 'Клиент тапсырыс берген бойда жеткізу осында шығады.',
-    zh: '顾客下单后，外送订单会立即显示在这里。',
+    zh: '客户下单后，外送订单会立即显示在这里。',
   },
   closedEmptyTitle: {
     en: 'Nothing finished today',
@@ -118,7 +118,7 @@ export const deliveryMessages = {
     en: 'Only its courier sees a delivery once it is taken. Go back to the list.',
     ru: 'Принятую доставку видит только её курьер. Вернитесь к списку.',
     kk: 'Алынған жеткізуді тек оның курьері көреді. Тізімге оралыңыз.',
-    zh: '已接单的外送仅对其配送员可见，请返回列表。',
+    zh: '接单后仅其配送员可见，请返回列表。',
   },
   notifications: {
     createdLabel: { en: 'New delivery', ru: 'Новая доставка', kk: 'Жаңа жеткізу', zh: '新外送' },

@@ -23,7 +23,7 @@ export const orderMessages = {
     kk: '{{count}} тағам',
     zh: '{{count}} 道菜',
   },
-  sent: { en: 'Sent to the kitchen', ru: 'Отправлено на кухню', kk: 'Асүйге жіберілді', zh: '已发送至厨房' },
+  sent: { en: 'Sent to the kitchen', ru: 'Отправлено на кухню', kk: 'Асүйге жіберілді', zh: '已发送至后厨' },
   sentAt: { en: 'Sent {{time}}', ru: 'Принят {{time}}', kk: '{{time}}', zh: '{{time}} 下单' },
   allergy: {
     en: 'Guest allergy: {{allergy}}',
@@ -36,7 +36,7 @@ export const orderMessages = {
   removeStoppedDish: {
     en: 'Remove the stopped dish',
     ru: 'Уберите стоп-позицию',
-    kk: 'Стоптағы тағамды алыңыз',
+    kk: 'Стоптағыны өшіріңіз',
     zh: '请移除已沽清的菜品',
   },
   reason: { en: 'Reason', ru: 'Причина', kk: 'Себебі', zh: '原因' },
@@ -264,7 +264,7 @@ export const orderMessages = {
       en: 'It will not go to the kitchen, and the guest will see that it was cancelled.',
       ru: 'Он не попадёт на кухню, а гость увидит, что заказ отменён.',
       kk: 'Ол асүйге бармайды, ал қонақ тапсырыстың жойылғанын көреді.',
-      zh: '订单不会发送至厨房，客人会看到订单已取消。',
+      zh: '订单不会发送至后厨，客人会看到订单已取消。',
     },
     rejectConfirm: { en: 'Yes, reject', ru: 'Да, отклонить', kk: 'Иә, қабылдамау', zh: '确定拒绝' },
     rejected: { en: 'Order rejected', ru: 'Заказ отклонён', kk: 'Тапсырыс қабылданбады', zh: '已拒绝订单' },
@@ -296,7 +296,7 @@ export const orderMessages = {
       en: 'The kitchen will be told',
       ru: 'Кухня получит уведомление',
       kk: 'Асүйге хабар барады',
-      zh: '将通知厨房',
+      zh: '将通知后厨',
     },
     quantity: { en: 'Portions to void', ru: 'Сколько отменить', kk: 'Нешеуін жою', zh: '退菜份数' },
     orderedQuantity: {
@@ -334,7 +334,7 @@ export const orderMessages = {
       en: 'This dish is off sale',
       ru: 'Блюдо снято с продажи',
       kk: 'Бұл тағам сатылымда жоқ',
-      zh: '此菜品已停售',
+      zh: '此菜品已沽清',
     },
     lineNote: { en: 'Note: {{name}}', ru: 'Примечание: {{name}}', kk: 'Ескертпе: {{name}}', zh: '备注：{{name}}' },
     lineNotePlaceholder: {
@@ -349,7 +349,7 @@ export const orderMessages = {
       en: 'Comment for the kitchen',
       ru: 'Комментарий для кухни',
       kk: 'Асүйге түсініктеме',
-      zh: '给厨房的备注',
+      zh: '给后厨的备注',
     },
     commentPlaceholder: {
       en: 'For example, serve together',
@@ -404,7 +404,7 @@ export const orderMessages = {
       en: 'The first order is in the kitchen. Now send what you added.',
       ru: 'Первый заказ на кухне. Теперь отправьте добавленное.',
       kk: 'Бірінші тапсырыс асүйде. Енді қосылғанды жіберіңіз.',
-      zh: '第一单已送达厨房，请再发送新加的菜品。',
+      zh: '第一单已送达后厨，请再发送新加的菜品。',
     },
   },
   bill: {
@@ -489,7 +489,7 @@ export const orderErrorMessages = {
     en: '{{dishName}} is off sale. Remove it from the order.',
     ru: '«{{dishName}}» на стопе. Уберите из заказа.',
     kk: '«{{dishName}}» стопта. Тапсырыстан алып тастаңыз.',
-    zh: '{{dishName}} 已停售，请从订单中移除。',
+    zh: '{{dishName}} 已沽清，请从订单中移除。',
   },
   table_required: {
     en: 'This works only for an order at a table',
@@ -513,7 +513,7 @@ export const orderErrorMessages = {
     en: 'The kitchen has started it: ask a manager',
     ru: 'Кухня уже взяла блюдо: нужен менеджер',
     kk: 'Асүй бастап қойды: менеджер керек',
-    zh: '厨房已开始制作，请找经理退菜',
+    zh: '后厨已开始制作，请找经理退菜',
   },
   table_occupied: {
     en: 'That table has guests',

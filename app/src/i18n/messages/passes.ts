@@ -73,7 +73,7 @@ export const passMessages = {
       en: 'This business has no pass with that code',
       ru: 'У вашего заведения нет пропуска с таким кодом',
       kk: 'Мекемеңізде мұндай кодпен рұқсат жоқ',
-      zh: '本店没有此通行码对应的通行证',
+      zh: '贵单位没有此通行码对应的通行证',
     },
     awaiting_approval: {
       en: 'Approve the visit to let them in',
@@ -155,7 +155,7 @@ export const passMessages = {
   notifications: {
     approvalRequested: { en: 'Visit to approve', ru: 'Заявка на визит', kk: 'Келуге өтінім', zh: '来访待审批' },
     visitExpected: { en: 'Visitor expected', ru: 'Ожидается посетитель', kk: 'Келуші күтілуде', zh: '有访客将到访' },
-    messageReceived: { en: 'Visitor’s message', ru: 'Сообщение посетителя', kk: 'Келушінің хабары', zh: '访客消息' },
+    messageReceived: { en: 'Visitor’s message', ru: 'Сообщение посетителя', kk: 'Келуші хабарламасы', zh: '访客消息' },
   },
 } satisfies MessageCatalog;
 

@@ -32,8 +32,8 @@ export const queueMessages = {
     emptyTitle: { en: 'No windows yet', ru: 'Окон пока нет', kk: 'Терезе әлі жоқ', zh: '还没有窗口' },
     emptyText: {
       en: 'An administrator adds windows and their services in the web console.',
-      ru: 'Окна и их услуги добавляет администратор в веб-кабинете.',
-      kk: 'Терезелер мен қызметтерді әкімші веб-кабинетте қосады.',
+      ru: 'Окна и их услуги добавляет администратор в веб-консоли.',
+      kk: 'Терезелер мен қызметтерді әкімші веб-консольде қосады.',
       zh: '请管理员在网页后台添加窗口和业务。',
     },
     idleTitle: {

@@ -126,7 +126,7 @@ export const requestMessages = {
     en: 'Ask your administrator to add them in the web console.',
     ru: 'Попросите администратора добавить их в веб-консоли.',
     kk: 'Әкімшіден оларды веб-консольде қосуды сұраңыз.',
-    zh: '请管理员在网页控制台中添加。',
+    zh: '请管理员在网页后台添加。',
   },
   notifications: {
     handedOverLabel: { en: 'Handed-over request', ru: 'Переданная заявка', kk: 'Тапсырылған өтінім', zh: '转交的请求' },

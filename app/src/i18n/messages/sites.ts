@@ -59,7 +59,7 @@ export const siteMessages = {
       en: 'They appear here once an inspector adds them.',
       ru: 'Они появятся, когда их добавит инспектор.',
       kk: 'Инспектор қосқан соң осында шығады.',
-      zh: '检查员添加后会显示在这里。',
+      zh: '巡检员添加后会显示在这里。',
     },
     inspectorText: {
       en: 'Add each place where your team works.',
@@ -264,7 +264,7 @@ export const siteMessages = {
       en: 'Switched off for your business',
       ru: 'Отключено в вашей компании',
       kk: 'Компанияңызда өшірілген',
-      zh: '您的企业已关闭此功能',
+      zh: '贵单位已关闭此功能',
     },
     permissionTitle: {
       en: 'Reminders need location at all times',

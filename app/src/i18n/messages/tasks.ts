@@ -125,13 +125,13 @@ export const taskMessages = {
       en: 'Tasks come from your company’s task service. Ask your administrator to have it connected.',
       ru: 'Задачи приходят из сервиса задач вашей компании. Попросите администратора подключить его.',
       kk: 'Тапсырмалар компанияның сервисінен келеді. Оны қосуды әкімшіден сұраңыз.',
-      zh: '任务来自公司的任务系统，请联系管理员接入。',
+      zh: '请联系管理员接入公司的任务系统。',
     },
     task_account_not_linked: {
       en: 'Ask your administrator to add your task service login to your profile.',
       ru: 'Попросите администратора указать в вашем профиле логин от сервиса задач.',
       kk: 'Әкімшіден профиліңізге тапсырма сервисіндегі логинді қосуды сұраңыз.',
-      zh: '请管理员在您的资料中填写任务系统的登录名。',
+      zh: '请管理员为您填写任务系统的登录名。',
     },
     task_project_forbidden: {
       en: 'Ask your administrator to add you to the project in the task service.',
@@ -163,8 +163,8 @@ export const taskErrorMessages = {
   },
   task_account_not_linked: {
     en: 'Account not linked',
-    ru: 'Аккаунт не привязан',
-    kk: 'Аккаунт байланбаған',
+    ru: 'Учётная запись не привязана',
+    kk: 'Тіркелгі байланбаған',
     zh: '账号未关联',
   },
   task_project_forbidden: {

@@ -83,7 +83,7 @@ export const timeMessages = {
   thisWeek: { en: 'This week', ru: 'Эта неделя', kk: 'Осы апта', zh: '本周' },
   previousDay: { en: 'Previous day', ru: 'Предыдущий день', kk: 'Алдыңғы күн', zh: '前一天' },
   nextDay: { en: 'Next day', ru: 'Следующий день', kk: 'Келесі күн', zh: '后一天' },
-  siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '地点地图' },
+  siteMap: { en: 'Site map', ru: 'Карта объектов', kk: 'Нысандар картасы', zh: '查看地图' },
   scanPoint: { en: 'Scan point QR', ru: 'Сканировать QR точки', kk: 'Нүкте QR-ын сканерлеу', zh: '扫描打卡点二维码' },
   scanInstead: {
     en: 'Scan the point’s QR instead',

@@ -173,7 +173,7 @@ export const checkPointMessages = {
     zh: '员工扫描打卡点二维码上下班打卡',
   },
   add: { en: 'Add point', ru: 'Добавить точку', kk: 'Нүкте қосу', zh: '添加打卡点' },
-  site: { en: 'Site', ru: 'Объект', kk: 'Нысан', zh: '站点' },
+  site: { en: 'Site', ru: 'Объект', kk: 'Нысан', zh: '地点' },
   caption: {
     en: 'Scan in Kezek, or type the code',
     ru: 'Отсканируйте в Kezek или введите код',
@@ -190,7 +190,7 @@ export const checkPointMessages = {
     en: 'A point belongs to a site. Add a site first: sign in to the Kezek app and open the site map from Checklists or Time.',
     ru: 'Точка относится к объекту. Сначала добавьте объект: войдите в приложение Kezek и откройте карту объектов в разделе «Чек-листы» или «Время».',
     kk: 'Нүкте нысанға тиесілі. Алдымен нысан қосыңыз: Kezek қолданбасына кіріп, «Чек-парақ» не «Уақыт» бөлімінен нысандар картасын ашыңыз.',
-    zh: '打卡点属于某个站点。请先登录 Kezek App，从“检查表”或“考勤”打开站点地图并添加站点。',
+    zh: '打卡点属于某个地点。请先登录 Kezek App，从“检查表”或“考勤”打开地图并添加地点。',
   },
   deleteText: {
     en: 'Its code will stop working. Marks made there are kept.',
