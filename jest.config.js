@@ -46,7 +46,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/tests/support/setUpServerTests.ts'],
     },
     createPhoneProject('ios', ['<rootDir>/{app,tests/acceptance}/**/*.test.{ts,tsx}']),
-    // The specification's numbered checks run on both platforms.
+    // The numbered acceptance checks run on both platforms.
     createPhoneProject('android', ['<rootDir>/tests/acceptance/checks/*.test.tsx']),
   ],
 };

@@ -12,5 +12,6 @@ export function useTableCaption(): string | undefined {
 
   if (unconfirmedCount > 0) return t('orders.tables.unconfirmedCount', { count: unconfirmedCount });
   if (readyDishCount > 0) return t('orders.tables.readyCount', { count: readyDishCount });
+  if (groups?.length === 0) return t('orders.tables.empty.all.title');
   return groups && t('orders.tables.seatedShort', countSeatedTables(groups));
 }
